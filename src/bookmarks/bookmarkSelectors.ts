@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compareIds } from '../store/createRecordSlice';
+import type { RootState } from '../store/createStore';
+import { getLiveRecords } from '../store/getLiveRecords';
+import type { Bookmark } from './bookmarksSlice';
+
+/** Live bookmarks in display order: favourites first, each group by `sortOrder`. */
+export const selectBookmarks = createSelector(
+  [(state: RootState) => state.bookmarks],
+  (table): Bookmark[] => getLiveRecords(table).sort(compareBookmarks),
+);
+
+/** Live bookmarks by normalized URL. */
+export const selectBookmarksByUrl = createSelector(
+  [selectBookmarks],
+  (bookmarks): ReadonlyMap<string, Bookmark> =>
+    new Map(bookmarks.map(bookmark => [bookmark.url, bookmark])),
+);
+
+export function selectBookmark(state: RootState, id: string): Bookmark | null {
+  const record = state.bookmarks[id]?.record;
+  return record && !record.deleted ? record : null;
+}
+
+export function selectTopFavorite(state: RootState): Bookmark | null {
+  const [firstBookmark] = selectBookmarks(state);
+  return firstBookmark?.isFavorite ? firstBookmark : null;
+}
+
+function compareBookmarks(a: Bookmark, b: Bookmark): number {
+  if (a.isFavorite !== b.isFavorite) {
+    return a.isFavorite ? -1 : 1;
+  }
+  return a.sortOrder - b.sortOrder || compareIds(a, b);
+}

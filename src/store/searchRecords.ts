@@ -1,0 +1,57 @@
+import type { PageLink } from './recordFields';
+
+/** Letters whose accent is not a combining mark, so that NFD keeps it. */
+const BASE_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  ς: 'σ',
+};
+const UNDECOMPOSED_LETTER = new RegExp(
+  `[${Object.keys(BASE_LETTERS).join('')}]`,
+  'g',
+);
+
+/** Records are immutable, so each is folded once for all keystrokes. */
+const searchTextByRecord = new WeakMap<PageLink, string>();
+
+/** Removes case and accents. */
+export function foldText(text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (/^[ -~]*$/.test(lowerCaseText)) {
+    return lowerCaseText;
+  }
+  return lowerCaseText
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(UNDECOMPOSED_LETTER, letter => BASE_LETTERS[letter]);
+}
+
+/** The records whose title or URL contains every word of `query`. */
+export function searchRecords<Value extends PageLink>(
+  records: Value[],
+  query: string,
+): Value[] {
+  const words = foldText(query).match(/\S+/g) ?? [];
+  let matches = records;
+  for (const word of words) {
+    matches = matches.filter(record => getSearchText(record).includes(word));
+  }
+  return matches;
+}
+
+function getSearchText(record: PageLink): string {
+  let searchText = searchTextByRecord.get(record);
+  if (searchText === undefined) {
+    searchText = foldText(`${record.title} ${record.url}`);
+    searchTextByRecord.set(record, searchText);
+  }
+  return searchText;
+}
