@@ -1,1 +1,3 @@
-export const keyboard = {};
+export const keyboard = {
+  addressLabel: 'Search or address',
+};

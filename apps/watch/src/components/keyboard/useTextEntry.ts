@@ -1,0 +1,62 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useAppStore } from '../../../../../src/hooks/useStore';
+import { useWatchServices } from '../../../../../src/services/ServicesContext';
+import { selectSettings } from '../../../../../src/settings/settingsSelectors';
+import { useTextEntrySessionRef } from './TextEntryProvider';
+import type { TextEntryRequest, TextEntrySession } from './textEntryRequest';
+
+export { TextEntryProvider } from './TextEntryProvider';
+export type { TextEntryRequest } from './textEntryRequest';
+
+/** Returns the function that asks the user for text, on the keyboard of their choice. */
+export function useTextEntry(): (request: TextEntryRequest) => void {
+  const navigation = useNavigation<NavigationProp<{ TextEntry: undefined }>>();
+  const sessionRef = useTextEntrySessionRef();
+  const store = useAppStore();
+  const { systemKeyboard } = useWatchServices();
+
+  return useCallback(
+    request => {
+      function openScreen(
+        session: Omit<TextEntrySession, 'kind' | 'label' | 'onSubmit'>,
+      ) {
+        sessionRef.current = { ...request, ...session };
+        navigation.navigate('TextEntry');
+      }
+
+      function submitSystemText(text: string | null) {
+        if (text === null || text.trim() === '') {
+          return;
+        }
+        const message = request.validate?.(text) ?? null;
+        if (message === null) {
+          request.onSubmit(text);
+        } else {
+          openScreen({
+            inputMethod: 'customKeyboard',
+            initialText: text,
+            initialMessage: message,
+          });
+        }
+      }
+
+      const { keyboard } = selectSettings(store.getState());
+      if (keyboard === 'custom' || request.kind === 'password') {
+        openScreen({ inputMethod: 'customKeyboard' });
+      } else if (systemKeyboard === null) {
+        openScreen({ inputMethod: 'textInput' });
+      } else if (request.initialText) {
+        // RemoteInput always starts empty, so it cannot edit existing text.
+        openScreen({ inputMethod: 'customKeyboard' });
+      } else {
+        systemKeyboard
+          .requestText(request.label)
+          .then(submitSystemText, () =>
+            openScreen({ inputMethod: 'textInput' }),
+          );
+      }
+    },
+    [navigation, sessionRef, store, systemKeyboard],
+  );
+}
