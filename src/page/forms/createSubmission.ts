@@ -1,0 +1,81 @@
+import { URLSearchParams } from 'whatwg-url-minimum';
+import type { HttpRequest } from '../../services/HttpClient';
+import { parseWebUrl } from '../../url/webUrl';
+import type { ParsedPage } from '../pageModel';
+import { getEditedField } from './formEdits';
+import type { FormEdits, FormField, SubmitField } from './formModel';
+
+/** `formBody` is present for a POST. */
+export type FormSubmission = Pick<HttpRequest, 'url' | 'formBody'>;
+
+type FormEntry = [name: string, value: string];
+
+/** Returns null when the form's action is not an http or https URL. */
+export function createSubmission(
+  page: ParsedPage,
+  edits: FormEdits,
+  submitter: SubmitField,
+): FormSubmission | null {
+  const form = page.forms[submitter.formIndex];
+  const action = submitter.action ?? form.action;
+  const url = parseWebUrl(action || page.url, page.baseUrl);
+  if (url === null) {
+    return null;
+  }
+  const entries = form.fields.flatMap(field =>
+    getEntries(getEditedField(field, edits), submitter),
+  );
+  const encodedEntries = new URLSearchParams(entries).toString();
+  if ((submitter.method ?? form.method) === 'post') {
+    return { url: url.href, formBody: encodedEntries };
+  }
+  url.search = encodedEntries;
+  return { url: url.href };
+}
+
+/**
+ * The button that confirming the text of `field` presses, as Enter does in a
+ * search box. Null when the form has further fields to fill in.
+ */
+export function findImplicitSubmitter(
+  page: ParsedPage,
+  field: FormField,
+): SubmitField | null {
+  const { fields } = page.forms[field.formIndex];
+  const isOnlyInput = fields.every(
+    ({ id, kind }) => id === field.id || kind === 'hidden' || kind === 'submit',
+  );
+  const submitters = fields.filter(other => other.kind === 'submit');
+  return isOnlyInput && submitters.length === 1 ? submitters[0] : null;
+}
+
+function getEntries(field: FormField, submitter: SubmitField): FormEntry[] {
+  if (field.name === '') {
+    return [];
+  }
+  switch (field.kind) {
+    case 'hidden':
+    case 'text':
+      return [[field.name, field.value.replace(/\r\n?|\n/g, '\r\n')]];
+    case 'checkbox':
+    case 'radio':
+      return field.isChecked ? [[field.name, field.value]] : [];
+    case 'select':
+      return [[field.name, field.options[field.selectedIndex].value]];
+    case 'submit':
+      return field.id === submitter.id ? getSubmitterEntries(field) : [];
+  }
+}
+
+function getSubmitterEntries({
+  name,
+  value,
+  isImage,
+}: SubmitField): FormEntry[] {
+  return isImage
+    ? [
+        [`${name}.x`, '0'],
+        [`${name}.y`, '0'],
+      ]
+    : [[name, value]];
+}

@@ -1,0 +1,27 @@
+import type { ParsedPage } from '../pageModel';
+import type { FormEdits, FormField } from './formModel';
+
+export function getEditedField<Field extends FormField>(
+  field: Field,
+  edits: FormEdits,
+): Field {
+  return { ...field, ...edits[field.id] };
+}
+
+/** Records `editedField`. Checking a radio button unchecks the rest of its group. */
+export function applyFieldEdit(
+  page: ParsedPage,
+  edits: FormEdits,
+  editedField: FormField,
+): FormEdits {
+  const nextEdits = { ...edits };
+  if (editedField.kind === 'radio' && editedField.isChecked) {
+    for (const field of page.forms[editedField.formIndex].fields) {
+      if (field.kind === 'radio' && field.name === editedField.name) {
+        nextEdits[field.id] = { ...field, isChecked: false };
+      }
+    }
+  }
+  nextEdits[editedField.id] = editedField;
+  return nextEdits;
+}

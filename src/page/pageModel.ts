@@ -1,0 +1,141 @@
+import type { FormField, PageForm } from './forms/formModel';
+
+/** Parsing stops at an element that is nested deeper than this. */
+export const MAX_NESTING_DEPTH = 512;
+
+/** A run of equally styled text. `\n` is a line break. */
+export interface Span {
+  text: string;
+  /** As written in the page, so possibly relative. Open it with `resolveLink`. */
+  href?: string;
+  isBold?: boolean;
+  isItalic?: boolean;
+  isCode?: boolean;
+  isStruck?: boolean;
+  /** Superscript, subscript and small print. */
+  isSmall?: boolean;
+}
+
+interface BlockBase {
+  /** The `id` of the `SectionBlock` that collapses this block. */
+  sectionId?: number;
+  /** The fragment identifiers that scroll to this block. */
+  anchorIds?: string[];
+}
+
+export interface TextBlockBase extends BlockBase {
+  spans: Span[];
+  /** Set when a single link fills the block, which is then one touch target. */
+  href?: string;
+  /** The number of enclosing lists. Absent outside a list. */
+  listDepth?: number;
+  /** The bullet or number, on the first block of a list item. */
+  marker?: string;
+  isQuoted?: boolean;
+  isRightToLeft?: boolean;
+}
+
+export interface ParagraphBlock extends TextBlockBase {
+  /** `code` keeps its white space. `note` is a caption or other small print. */
+  kind: 'paragraph' | 'code' | 'note';
+}
+
+export interface HeadingBlock extends TextBlockBase {
+  kind: 'heading';
+  /** From 1 to 6. */
+  level: number;
+}
+
+/** A data table is too wide for a watch, so each row is a stack of its cells. */
+export interface TableCellBlock extends TextBlockBase {
+  kind: 'tableCell';
+  /** The text of the cell's column header. */
+  label?: string;
+  isFirstInRow: boolean;
+}
+
+export type TextBlock = ParagraphBlock | HeadingBlock | TableCellBlock;
+
+export interface ImageBlock extends BlockBase {
+  kind: 'image';
+  /** `src` and `srcset` as written in the page. Load `selectImageUrl`'s result. */
+  source: string;
+  sourceSet?: string;
+  /** The declared size in CSS pixels. */
+  width?: number;
+  height?: number;
+  /** The figure's caption, else the alternative text, else empty. */
+  caption: string;
+  /** False when `caption` is only a fallback for an image that is not shown. */
+  isCaptionVisible: boolean;
+  href?: string;
+}
+
+export interface RuleBlock extends BlockBase {
+  kind: 'rule';
+}
+
+export interface FieldBlock extends BlockBase {
+  kind: 'field';
+  field: Exclude<FormField, { kind: 'hidden' }>;
+}
+
+export type SectionRole =
+  'navigation' | 'header' | 'footer' | 'sidebar' | 'search' | 'details';
+
+/** A row that expands the blocks after it that carry its `id`. Never nested. */
+export interface SectionBlock extends BlockBase {
+  kind: 'section';
+  id: number;
+  role: SectionRole;
+  /** The page's own name for the section. Without one, `role` names it. */
+  label?: string;
+}
+
+export type PageBlock =
+  TextBlock | ImageBlock | RuleBlock | FieldBlock | SectionBlock;
+
+export interface PageRefresh {
+  /** An absolute http or https URL, other than the page's own. */
+  url: string;
+  delaySeconds: number;
+}
+
+export interface ParsedPage {
+  /** Empty when the page has none. */
+  title: string;
+  blocks: PageBlock[];
+  url: string;
+  /** The URL that relative references resolve against. */
+  baseUrl: string;
+  forms: PageForm[];
+  /** Absolute, in document order. */
+  iconUrls: string[];
+  refresh: PageRefresh | null;
+  /** An article's author line. It is not repeated in `blocks`. */
+  byline: string | null;
+  isRightToLeft: boolean;
+  /** Whether to offer reader mode. An estimate that needs no extraction. */
+  hasArticle: boolean;
+  /** Whether the page has scripts and almost no content without them. */
+  needsJavaScript: boolean;
+  /** Whether `blocks` ends early because of `MAX_NESTING_DEPTH`. */
+  isTruncated: boolean;
+}
+
+export function createEmptyPage(url: string): ParsedPage {
+  return {
+    title: '',
+    blocks: [],
+    url,
+    baseUrl: url,
+    forms: [],
+    iconUrls: [],
+    refresh: null,
+    byline: null,
+    isRightToLeft: false,
+    hasArticle: false,
+    needsJavaScript: false,
+    isTruncated: false,
+  };
+}
