@@ -14,6 +14,6 @@ export interface Runtime {
 
 export async function startRuntime(services: Services): Promise<Runtime> {
   const store = await createStore(services);
-  const favicons = createFaviconCache(services);
-  return { store, favicons, stop: () => {} };
+  const favicons = createFaviconCache(services, store);
+  return { store, favicons, stop: favicons.stop };
 }
