@@ -1,1 +1,1 @@
-export const watch = {};
+export const watch = { searchOrAddress: 'Search or address' };

@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View, type AccessibilityProps } from 'react-native';
+import { Icon, type IconName } from '../../../../src/components/shared/Icon';
+import { watchColors } from '../../../../src/styles/colors';
+import { radii, spacing } from '../../../../src/styles/sizes';
+import { useScreenShape } from '../hooks/useScreenShape';
+import { textStyles } from '../styles/textStyles';
+import { WatchPressable } from './WatchPressable';
+
+export const ROW_MARGIN = 10;
+const NARROW_WIDTH_LIMIT = 210;
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  detail?: string;
+  titleLineCount?: number;
+  icon?: IconName;
+  /** Replaces `icon`. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress(): void;
+}
+
+export function ListRow({
+  title,
+  detail,
+  titleLineCount = 2,
+  icon,
+  leading,
+  trailing,
+  ...pressableProps
+}: ListRowProps): ReactElement {
+  const isNarrow = useScreenShape().width < NARROW_WIDTH_LIMIT;
+  return (
+    <WatchPressable
+      aria-label={detail ? `${title}, ${detail}` : title}
+      {...pressableProps}
+      style={[styles.row, isNarrow && styles.narrowRow]}
+    >
+      {leading ??
+        (icon && <Icon name={icon} size={22} color={watchColors.accent} />)}
+      <View style={styles.texts}>
+        <Text
+          numberOfLines={titleLineCount}
+          style={[textStyles.label, styles.text]}
+        >
+          {title}
+        </Text>
+        {detail ? (
+          <Text numberOfLines={1} style={[textStyles.detail, styles.text]}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </WatchPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: ROW_MARGIN,
+    marginVertical: 2,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: watchColors.card,
+  },
+  narrowRow: { gap: 7, paddingHorizontal: spacing.md },
+  texts: { flex: 1 },
+  // A right-to-left title stays beside its icon and above its detail.
+  text: { textAlign: 'left' },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from '../../../../src/components/shared/Icon';
+import { radii, spacing } from '../../../../src/styles/sizes';
+import { buttonColors, type ButtonVariant } from '../styles/buttonColors';
+import { textStyles } from '../styles/textStyles';
+import { WatchPressable } from './WatchPressable';
+
+interface PillButtonProps {
+  label: string;
+  icon?: IconName;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+export function PillButton({
+  label,
+  icon,
+  variant = 'primary',
+  isDisabled,
+  style,
+  onPress,
+}: PillButtonProps): ReactElement {
+  const colors = buttonColors[variant];
+  return (
+    <WatchPressable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.pill, { backgroundColor: colors.background }, style]}
+    >
+      {icon && <Icon name={icon} size={22} color={colors.icon} />}
+      <Text style={[textStyles.label, styles.label, { color: colors.label }]}>
+        {label}
+      </Text>
+    </WatchPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});
