@@ -11,6 +11,8 @@ const HIERARCHICAL_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 /** Listed by name, because `define:tide` and `site:example.org` are searches. */
 const OPAQUE_SCHEME =
   /^(about|blob|chrome|content|data|file|ftp|geo|intent|javascript|magnet|mailto|market|sms|tel|vbscript|view-source):(?!\s|$)/i;
+/** Search operators whose value is an e-mail address, which resembles credentials. */
+const EMAIL_OPERATOR = /^(from|to|cc|email):[^/]+@/i;
 /** Credentials need a password, because `name@example.org` is an e-mail address. */
 const AUTHORITY =
   /^(?:[^/?#@:]+:[^/?#@]*@)?(\[[^\]]*\]|[^/?#@:]+)(?::\d+)?(?:[/?#]|$)/;
@@ -52,7 +54,7 @@ function classifyAddress(address: string): ClassifiedInput {
 
 function isSchemelessAddress(input: string): boolean {
   const host = AUTHORITY.exec(input)?.[1];
-  if (host === undefined || /\s/.test(input)) {
+  if (host === undefined || /\s/.test(input) || EMAIL_OPERATOR.test(input)) {
     return false;
   }
   return (
