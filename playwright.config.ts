@@ -57,7 +57,7 @@ export default defineConfig({
   webServer: {
     command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
     url: `${previewOrigin}/${pageNames[0]}.html`,
-    env: { PREVIEW_INTERNET: 'off' },
+    env: { PREVIEW_INTERNET: 'off', VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
     timeout: 180_000,
   },
 });

@@ -1,15 +1,24 @@
-import { HttpError } from '../../src/services/HttpClient';
+import {
+  fetchSamplePage,
+  isSampleHostname,
+  SEARCH_HOSTNAME,
+} from '../sites/sampleSites';
 
 /** Sends one request and follows no redirect. */
 export type PageFetcher = (request: Request) => Promise<Response>;
 
+/** With a null `fetchFromInternet`, only the sample sites exist. */
 export function createPageFetcher(
   fetchFromInternet: PageFetcher | null,
 ): PageFetcher {
-  return async request => {
-    if (fetchFromInternet === null) {
-      throw new HttpError('unknownHost');
+  return request => {
+    const { hostname } = new URL(request.url);
+    if (fetchFromInternet === null || isSampleHostname(hostname)) {
+      return fetchSamplePage(request);
     }
-    return fetchFromInternet(request);
+    const response = fetchFromInternet(request);
+    return hostname === SEARCH_HOSTNAME
+      ? response.catch(() => fetchSamplePage(request))
+      : response;
   };
 }
