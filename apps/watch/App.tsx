@@ -8,12 +8,17 @@ import type { WatchServices } from '../../src/services/Services';
 import { WatchServicesContext } from '../../src/services/ServicesContext';
 import { watchColors } from '../../src/styles/colors';
 import { PaletteContext } from '../../src/styles/theme';
+import { ComplicationPublisher } from './src/complication/ComplicationPublisher';
+import { useComplicationTap } from './src/complication/useComplicationTap';
 import { WatchToast } from './src/components/WatchToast';
+import { WriteFailureNotifier } from './src/components/WriteFailureNotifier';
 import { WatchNavigator } from './src/navigation/WatchNavigator';
 import { LoadingScreen } from './src/screens/LoadingScreen';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
 
 export function App({ services }: { services: WatchServices }): ReactElement {
+  const complicationTap = useComplicationTap(services.deepLinks);
+
   // The system may have killed the previous process during a browsing session.
   useEffect(() => {
     services.clearBrowsingData();
@@ -30,7 +35,9 @@ export function App({ services }: { services: WatchServices }): ReactElement {
               FailureScreen={RecoveryScreen}
             >
               <ToastProvider ToastView={WatchToast}>
-                <WatchNavigator />
+                <WatchNavigator complicationTap={complicationTap} />
+                <WriteFailureNotifier />
+                <ComplicationPublisher />
               </ToastProvider>
             </RuntimeProvider>
           </PaletteContext>

@@ -1,1 +1,33 @@
-export const watch = { searchOrAddress: 'Search or address' };
+/** Text of the watch's screens, apart from the keyboard and the browser. */
+export const watch = {
+  searchOrAddress: 'Search or address',
+  favorite: 'Favourite',
+  favoriteAdded: 'Added to favourites',
+  favoriteRemoved: 'Removed from favourites',
+  bookmarkAction: 'Bookmark',
+  historyHint: 'Pages you open show up here.',
+  historyOffHint: 'Turn on Save history in Settings.',
+  clearHistoryQuestion: 'Clear all history?',
+  clearHistoryMessage: "This can't be undone.",
+  clearSyncedHistoryMessage:
+    "It's cleared on all your devices. This can't be undone.",
+  unsupportedProviders: 'May not work',
+  unsupportedProvidersMessage:
+    "These need JavaScript, which this watch can't run.",
+  keyboardDetails: { system: "The watch's own", custom: 'Porthole QWERTY' },
+  opensHome: 'Opens Porthole',
+  noFavorite: 'None yet',
+  textSample: 'Aa',
+  notSaved: 'Not saved',
+  tapToRetry: 'Tap to retry',
+  changesSaved: 'Changes saved',
+  createAccountHint: 'New here? Create an account on your phone.',
+  tapToEnter: 'Tap to enter',
+  maskedPassword: '••••••••',
+  entered: 'Entered',
+  signingIn: 'Signing in…',
+  signInFailed: "Couldn't sign in",
+  switchAccountQuestion: 'Switch account?',
+  signedIn: 'Signed in',
+  signedOut: 'Signed out',
+};

@@ -1,21 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 import { formatTime } from '../../../../src/history/groupByDay';
+import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { textStyles } from '../styles/textStyles';
 
-const MINUTE_MS = 60_000;
-
 export function Clock(): ReactElement {
-  const [now, setNow] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setNow(Date.now()),
-      MINUTE_MS - (now % MINUTE_MS),
-    );
-    return () => clearTimeout(timer);
-  }, [now]);
-
+  const now = useCurrentMinute();
   return (
     <Text allowFontScaling={false} style={textStyles.caption}>
       {formatTime(now)}

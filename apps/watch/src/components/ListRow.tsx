@@ -18,6 +18,8 @@ export interface ListRowProps extends AccessibilityProps {
   /** Replaces `icon`. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  isHighlighted?: boolean;
+  testID?: string;
   onPress(): void;
 }
 
@@ -28,6 +30,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  isHighlighted,
   ...pressableProps
 }: ListRowProps): ReactElement {
   const isNarrow = useScreenShape().width < NARROW_WIDTH_LIMIT;
@@ -35,7 +38,11 @@ export function ListRow({
     <WatchPressable
       aria-label={detail ? `${title}, ${detail}` : title}
       {...pressableProps}
-      style={[styles.row, isNarrow && styles.narrowRow]}
+      style={[
+        styles.row,
+        isNarrow && styles.narrowRow,
+        isHighlighted && styles.highlightedRow,
+      ]}
     >
       {leading ??
         (icon && <Icon name={icon} size={22} color={watchColors.accent} />)}
@@ -71,6 +78,7 @@ const styles = StyleSheet.create({
     backgroundColor: watchColors.card,
   },
   narrowRow: { gap: 7, paddingHorizontal: spacing.md },
+  highlightedRow: { backgroundColor: watchColors.accentContainer },
   texts: { flex: 1 },
   // A right-to-left title stays beside its icon and above its detail.
   text: { textAlign: 'left' },

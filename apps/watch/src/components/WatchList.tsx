@@ -22,13 +22,15 @@ const AnimatedFlashList = Animated.createAnimatedComponent(
   FlashList,
 ) as typeof FlashList;
 
+type ListHandle<Item> = FlashListRef<Item> | null;
+
 type WatchListProps<Item> = Omit<
   FlashListProps<Item>,
   'onScroll' | 'onLayout' | 'onContentSizeChange'
 > & {
   position: ScrollPosition;
   isRotaryEnabled?: boolean;
-  ref?: Ref<FlashListRef<Item> | null>;
+  ref?: Ref<ListHandle<Item>>;
 };
 
 /** A `FlashList` with rotary scrolling and the scroll indicator. */
@@ -39,7 +41,10 @@ export function WatchList<Item>({
   ...listProps
 }: WatchListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => listRef.current);
+  useImperativeHandle<ListHandle<Item>, ListHandle<Item>>(
+    ref,
+    () => listRef.current,
+  );
   const { onLayout, ...scrollViewProps } = useScrollViewProps(
     position,
     offset => listRef.current?.scrollToOffset({ offset, animated: false }),

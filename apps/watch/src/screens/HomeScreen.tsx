@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { selectSearchProvider } from '../../../../src/settings/settingsSelectors';
+import { selectHasWriteFailed } from '../../../../src/store/storageSlice';
 import { watchColors } from '../../../../src/styles/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../../src/styles/sizes';
 import { Clock } from '../components/Clock';
@@ -23,6 +24,7 @@ export function HomeScreen({
   navigation,
 }: WatchScreenProps<'Home'>): ReactElement {
   const providerName = useAppSelector(selectSearchProvider).name;
+  const hasWriteFailed = useAppSelector(selectHasWriteFailed);
   const enterAddress = useAddressEntry();
   const sizes = useScreenShape().isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   const providerLabel = `${strings.common.searchWith} ${providerName}`;
@@ -75,9 +77,9 @@ export function HomeScreen({
           />
         </View>
         <EdgeButton
-          icon="cog"
+          icon={hasWriteFailed ? 'alert' : 'cog'}
           label={strings.common.settings}
-          variant="neutral"
+          variant={hasWriteFailed ? 'dangerContainer' : 'neutral'}
           height={sizes.edgeButton}
           onPress={() => navigation.navigate('Settings')}
           style={edgeButtonStyle}

@@ -1,17 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { strings } from '../../../../src/localization/strings';
-import { watchColors } from '../../../../src/styles/colors';
+import { LoadingIndicator } from '../components/LoadingIndicator';
 
 export function LoadingScreen(): ReactElement {
-  return (
-    <ActivityIndicator
-      aria-label={strings.common.loading}
-      size="large"
-      color={watchColors.accent}
-      style={styles.indicator}
-    />
-  );
+  return <LoadingIndicator label={strings.common.loading} />;
 }
-
-const styles = StyleSheet.create({ indicator: { flex: 1 } });
