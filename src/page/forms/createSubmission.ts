@@ -2,7 +2,7 @@ import { URLSearchParams } from 'whatwg-url-minimum';
 import type { HttpRequest } from '../../services/HttpClient';
 import { parseWebUrl } from '../../url/webUrl';
 import type { ParsedPage } from '../pageModel';
-import { getEditedField } from './formEdits';
+import { getEditedField, getSubmittedValue } from './formEdits';
 import type { FormEdits, FormField, SubmitField } from './formModel';
 
 /** `formBody` is present for a POST. */
@@ -50,32 +50,18 @@ export function findImplicitSubmitter(
 }
 
 function getEntries(field: FormField, submitter: SubmitField): FormEntry[] {
-  if (field.name === '') {
+  const { id, name } = field;
+  if (name === '') {
     return [];
   }
-  switch (field.kind) {
-    case 'hidden':
-    case 'text':
-      return [[field.name, field.value.replace(/\r\n?|\n/g, '\r\n')]];
-    case 'checkbox':
-    case 'radio':
-      return field.isChecked ? [[field.name, field.value]] : [];
-    case 'select':
-      return [[field.name, field.options[field.selectedIndex].value]];
-    case 'submit':
-      return field.id === submitter.id ? getSubmitterEntries(field) : [];
+  if (id === submitter.id) {
+    return submitter.isImage
+      ? [
+          [`${name}.x`, '0'],
+          [`${name}.y`, '0'],
+        ]
+      : [[name, submitter.value]];
   }
-}
-
-function getSubmitterEntries({
-  name,
-  value,
-  isImage,
-}: SubmitField): FormEntry[] {
-  return isImage
-    ? [
-        [`${name}.x`, '0'],
-        [`${name}.y`, '0'],
-      ]
-    : [[name, value]];
+  const value = getSubmittedValue(field);
+  return value === null ? [] : [[name, value.replace(/\r\n?|\n/g, '\r\n')]];
 }

@@ -25,3 +25,19 @@ export function applyFieldEdit(
   nextEdits[editedField.id] = editedField;
   return nextEdits;
 }
+
+/** What `field` sends when another field is the submitter. Null when it sends nothing. */
+export function getSubmittedValue(field: FormField): string | null {
+  switch (field.kind) {
+    case 'hidden':
+    case 'text':
+      return field.value;
+    case 'checkbox':
+    case 'radio':
+      return field.isChecked ? field.value : null;
+    case 'select':
+      return field.options[field.selectedIndex].value;
+    case 'submit':
+      return null;
+  }
+}

@@ -1,0 +1,128 @@
+import { FORM_HANDLERS } from '../forms/formHandlers';
+import type { Attributes, HtmlListener } from '../html/readHtml';
+import { isHiddenElement, UNRENDERED_ELEMENTS } from '../html/visibility';
+import {
+  createBuildState,
+  type CloseHandler,
+  type ElementHandler,
+} from './buildState';
+import { IMAGE_HANDLERS } from './imageHandlers';
+import { LIST_HANDLERS } from './listHandlers';
+import { METADATA_HANDLERS } from './metadataHandlers';
+import { TABLE_HANDLERS } from './tableHandlers';
+import { TEXT_HANDLERS } from './textHandlers';
+
+const BLOCK_ELEMENTS = new Set(
+  `address article aside blockquote body caption center dd details dialog div dl dt
+   fieldset figcaption figure footer form frame h1 h2 h3 h4 h5 h6 header hgroup html label legend
+   li main menu nav ol p pre search section summary table td th tr ul`.split(
+    /\s+/,
+  ),
+);
+
+/** Hidden form controls are still submitted, and metadata is never visible. */
+const HIDDEN_HANDLERS = new Map<string, ElementHandler>(
+  Object.entries({ ...FORM_HANDLERS, ...METADATA_HANDLERS }),
+);
+
+const VISIBLE_HANDLERS = new Map<string, ElementHandler>([
+  ...HIDDEN_HANDLERS,
+  ...Object.entries({
+    ...TEXT_HANDLERS,
+    ...LIST_HANDLERS,
+    ...IMAGE_HANDLERS,
+    ...TABLE_HANDLERS,
+  }),
+]);
+
+/** Turns a document into blocks in one pass, without building a tree. */
+export class BlockBuilder implements HtmlListener {
+  readonly state = createBuildState();
+  /** One entry for each open element. */
+  private readonly closeHandlers: (CloseHandler | void)[] = [];
+  /** The number of open elements from the outermost unrendered one inward. */
+  private unrenderedDepth = 0;
+
+  openElement(name: string, attributes: Attributes): void {
+    const { state } = this;
+    if (this.unrenderedDepth > 0 || UNRENDERED_ELEMENTS.has(name)) {
+      this.unrenderedDepth++;
+      state.metadata.hasScript ||= name === 'script';
+    } else if (
+      state.isHidden ||
+      state.textCapture !== null ||
+      isHiddenElement(name, attributes)
+    ) {
+      this.closeHandlers.push(this.openHiddenElement(name, attributes));
+    } else if (BLOCK_ELEMENTS.has(name)) {
+      this.closeHandlers.push(this.openBlockElement(name, attributes));
+    } else {
+      if (attributes.id !== undefined) {
+        state.writer.addAnchor(attributes.id);
+      }
+      this.closeHandlers.push(VISIBLE_HANDLERS.get(name)?.(state, attributes));
+    }
+  }
+
+  addText(text: string): void {
+    const { state } = this;
+    if (this.unrenderedDepth > 0) {
+      return;
+    }
+    if (state.textCapture !== null) {
+      state.textCapture.text += text;
+    } else if (!state.isHidden) {
+      state.writer.addText(text);
+    }
+  }
+
+  closeElement(): void {
+    if (this.unrenderedDepth > 0) {
+      this.unrenderedDepth--;
+    } else {
+      this.closeHandlers.pop()?.();
+    }
+  }
+
+  private openHiddenElement(
+    name: string,
+    attributes: Attributes,
+  ): CloseHandler | void {
+    const { state } = this;
+    if (state.isHidden) {
+      return HIDDEN_HANDLERS.get(name)?.(state, attributes);
+    }
+    state.isHidden = true;
+    const onClose = HIDDEN_HANDLERS.get(name)?.(state, attributes);
+    return () => {
+      onClose?.();
+      state.isHidden = false;
+    };
+  }
+
+  private openBlockElement(name: string, attributes: Attributes): CloseHandler {
+    const { state } = this;
+    const { writer } = state;
+    writer.endTextBlock();
+    const start = writer.blocks.length;
+    const { format, style, direction } = writer;
+    if (attributes.id !== undefined) {
+      writer.addAnchor(attributes.id);
+    }
+    if (attributes.dir !== undefined) {
+      writer.direction = attributes.dir.toLowerCase();
+    }
+    const onClose = VISIBLE_HANDLERS.get(name)?.(state, attributes);
+    return () => {
+      writer.endTextBlock();
+      onClose?.();
+      writer.format = format;
+      writer.style = style;
+      writer.direction = direction;
+      const end = writer.blocks.length;
+      if (end > start) {
+        state.containers.push({ name, attributes, start, end });
+      }
+    };
+  }
+}

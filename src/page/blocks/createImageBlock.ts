@@ -1,0 +1,114 @@
+import { isWebReference } from '../html/isWebReference';
+import type { Attributes } from '../html/readHtml';
+import type { ImageBlock } from '../pageModel';
+
+/** Lazy-loading scripts keep the real source here, and a placeholder in `src`. */
+const LAZY_SOURCE_ATTRIBUTES = [
+  'data-src',
+  'data-lazy-src',
+  'data-original',
+  'data-lazy',
+  'data-original-src',
+  'data-url',
+];
+/** An image this small in either dimension is an icon, a spacer or a tracking pixel. */
+const MAX_ICON_SIZE = 48;
+/** A shorter data URL is a placeholder. */
+const MIN_DATA_URL_LENGTH = 1000;
+const RASTER_DATA_URL = /^data:image\/(?:png|jpeg|gif|webp)[;,]/i;
+/** SVG is listed because React Native's `Image` cannot draw it. */
+const DECORATIVE_FILE =
+  /\.svg$|(?:^|[-_.])(?:1x1|1px|blank|clear|pixel|placeholder|spacer|spinner|transparent)\.(?:gif|png)$|(?:^|[-_.])icons?(?:[-_][\w-]{1,30})?\.(?:gif|png)$/i;
+const PHOTO_EXTENSION = /\.(?:jpe?g|png|webp)\b|\.gif$/i;
+const STYLE_SIZE = /(?:^|[;\s])(?:width|height)\s*:\s*(\d+)px/;
+
+export function isInlineImageUrl(source: string): boolean {
+  return RASTER_DATA_URL.test(source);
+}
+
+export function getSourceSet(attributes: Attributes): string | undefined {
+  const sourceSet =
+    attributes['data-srcset'] ||
+    attributes['data-lazy-srcset'] ||
+    attributes.srcset;
+  return sourceSet && !sourceSet.startsWith('data:') ? sourceSet : undefined;
+}
+
+/** Returns null for an image that is decoration or has no drawable source. */
+export function createImageBlock(
+  attributes: Attributes,
+  pictureSourceSet: string | undefined,
+): ImageBlock | null {
+  const lazySource = getLazySource(attributes);
+  let width = parseSize(attributes.width);
+  let height = parseSize(attributes.height);
+  if (lazySource !== undefined && width === 1 && height === 1) {
+    // This is the size of the placeholder.
+    width = height = undefined;
+  }
+  const styleSize = attributes.style
+    ? parseSize(STYLE_SIZE.exec(attributes.style)?.[1])
+    : undefined;
+  if (isIconSize(width) || isIconSize(height) || isIconSize(styleSize)) {
+    return null;
+  }
+  const source = (lazySource ?? attributes.src ?? '').trim();
+  const sourceSet = pictureSourceSet ?? getSourceSet(attributes);
+  const hasSource = isDrawableSource(source);
+  if (!hasSource && sourceSet === undefined) {
+    return null;
+  }
+  return {
+    kind: 'image',
+    source: hasSource ? source : '',
+    sourceSet,
+    width,
+    height,
+    caption: attributes.alt?.trim() ?? '',
+    isCaptionVisible: false,
+  };
+}
+
+/** Whether `image` could be an analytics request. Its position has to confirm that. */
+export function resemblesBeacon({
+  source,
+  sourceSet,
+  caption,
+  width,
+  href,
+}: ImageBlock): boolean {
+  const isDescribed =
+    caption !== '' || (sourceSet ?? width ?? href) !== undefined;
+  return (
+    !isDescribed && !isInlineImageUrl(source) && !PHOTO_EXTENSION.test(source)
+  );
+}
+
+function getLazySource(attributes: Attributes): string | undefined {
+  const name = LAZY_SOURCE_ATTRIBUTES.find(candidate => attributes[candidate]);
+  return name === undefined ? undefined : attributes[name];
+}
+
+function isDrawableSource(source: string): boolean {
+  if (source.startsWith('data:')) {
+    return source.length >= MIN_DATA_URL_LENGTH && isInlineImageUrl(source);
+  }
+  const [path] = source.split('?', 1);
+  const fileName = path.slice(path.lastIndexOf('/') + 1);
+  return (
+    source !== '' && isWebReference(source) && !DECORATIVE_FILE.test(fileName)
+  );
+}
+
+function isIconSize(size: number | undefined): boolean {
+  return size !== undefined && size <= MAX_ICON_SIZE;
+}
+
+/** A percentage says nothing about the image, so it gives undefined. */
+function parseSize(value: string | undefined): number | undefined {
+  if (value === undefined || value.endsWith('%')) {
+    return undefined;
+  }
+  const size = parseInt(value, 10);
+  return size >= 0 && Number.isFinite(size) ? size : undefined;
+}

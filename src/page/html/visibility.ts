@@ -1,0 +1,43 @@
+import type { Attributes } from './readHtml';
+
+/** Elements whose content is code, media or a fallback for media. */
+export const UNRENDERED_ELEMENTS: ReadonlySet<string> = new Set([
+  'annotation',
+  'annotation-xml',
+  'audio',
+  'canvas',
+  'datalist',
+  'iframe',
+  'noembed',
+  'noframes',
+  'rp',
+  'script',
+  'style',
+  'svg',
+  'template',
+  'video',
+]);
+
+const HIDING_STYLE =
+  /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/i;
+/** Style sheets are not loaded, but these class names mean the same everywhere. */
+const HIDING_CLASS = /(?:^|\s)(?:hidden|hide|is-hidden)(?:\s|$)/;
+
+export function isHiddenElement(name: string, attributes: Attributes): boolean {
+  const { class: className, style } = attributes;
+  const isMarkedHidden =
+    (attributes.hidden !== undefined && !isRevealedLater(attributes)) ||
+    (attributes['aria-hidden'] === 'true' && name !== 'a' && name !== 'img') ||
+    (style !== undefined && HIDING_STYLE.test(style)) ||
+    (className !== undefined &&
+      className.includes('hid') &&
+      HIDING_CLASS.test(className)) ||
+    (name === 'dialog' && attributes.open === undefined);
+  // A page hides its root only until a script has run.
+  return isMarkedHidden && name !== 'body' && name !== 'html';
+}
+
+/** React streams server-rendered content in hidden elements with ids like `S:0`. */
+function isRevealedLater({ hidden, id }: Attributes): boolean {
+  return hidden === 'until-found' || id?.startsWith('S:') === true;
+}

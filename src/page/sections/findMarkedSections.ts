@@ -1,0 +1,155 @@
+import { getBlockText } from '../blocks/blockText';
+import type { Container } from '../blocks/buildState';
+import type { SectionRole } from '../pageModel';
+import { getDeclaredRole, getNamedRole, isPagination } from './containerRoles';
+import {
+  containsIndex,
+  getUnlinkedLength,
+  isMenuText,
+  isMostlyLinks,
+  measureRange,
+  type PageOutline,
+  type Section,
+} from './outline';
+
+/** A collapsed row is as tall as this many blocks or links, so fewer stay in view. */
+const MIN_ITEM_COUNT = 3;
+/** An element with more of the page's text is a wrapper, or lacks its end tag. */
+const MAX_TEXT_SHARE = 0.6;
+const MIN_WRAPPER_TEXT_LENGTH = 400;
+
+/**
+ * The outermost elements that their markup shows to be site chrome or closed
+ * `<details>`, in document order. None contains the headline or `<main>`.
+ */
+export function findMarkedSections(
+  outline: PageOutline,
+  headlineIndex: number,
+): Section[] {
+  const { main } = outline;
+  const sections: Section[] = [];
+  // In reverse, each element precedes its descendants, which start no earlier than it does.
+  let decidedStart = Infinity;
+  let contentStart = Infinity;
+  for (const container of [...outline.containers].reverse()) {
+    const { name, start, end } = container;
+    if (start >= decidedStart) {
+      continue;
+    }
+    if (name === 'article' || container === main) {
+      contentStart = Math.min(contentStart, start);
+      continue;
+    }
+    const role = getRole(outline, container, start >= contentStart);
+    if (
+      role === undefined ||
+      containsIndex(container, headlineIndex) ||
+      (main !== undefined && start <= main.start && main.end <= end)
+    ) {
+      continue;
+    }
+    decidedStart = start;
+    if (role === 'details') {
+      sections.push({
+        start,
+        end,
+        role,
+        label: getBlockText(outline.blocks[start]) || undefined,
+      });
+    } else if (!isPagination(container)) {
+      sections.push({ start, end, role });
+    }
+  }
+  return sections.reverse();
+}
+
+function getRole(
+  outline: PageOutline,
+  container: Container,
+  isInContent: boolean,
+): SectionRole | undefined {
+  const { name, attributes, start, end } = container;
+  if (name === 'details') {
+    return attributes.open === undefined ? 'details' : undefined;
+  }
+  const declaredRole = getDeclaredRole(container);
+  const isLandmark =
+    declaredRole !== undefined &&
+    !(isInContent && (declaredRole === 'header' || declaredRole === 'footer'));
+  if (isLandmark) {
+    return isWrapper(outline, container) ||
+      isTeaserHeader(outline, container, declaredRole)
+      ? undefined
+      : declaredRole;
+  }
+  const { runningTotals } = outline;
+  const linkCount =
+    runningTotals[end].linkCount - runningTotals[start].linkCount;
+  if (
+    Math.max(linkCount, end - start) < MIN_ITEM_COUNT ||
+    name === 'body' ||
+    name === 'html'
+  ) {
+    return undefined;
+  }
+  const role = declaredRole ?? getNamedRole(container);
+  return role !== undefined && fitsRole(outline, container, role, isInContent)
+    ? role
+    : undefined;
+}
+
+/** A name is weak evidence: a restaurant has a `menu`, and a card has a `header`. */
+function fitsRole(
+  outline: PageOutline,
+  container: Container,
+  role: SectionRole,
+  isInContent: boolean,
+): boolean {
+  if (isWrapper(outline, container)) {
+    return false;
+  }
+  const size = measureRange(outline, container.start, container.end);
+  switch (role) {
+    case 'navigation':
+      return isMostlyLinks(size);
+    case 'header':
+      return (
+        !isInContent &&
+        isMenuText(size) &&
+        !isTeaserHeader(outline, container, role)
+      );
+    case 'footer':
+      return (
+        isMenuText(size) ||
+        (!isInContent && container.end === outline.blocks.length)
+      );
+    default:
+      return true;
+  }
+}
+
+function isWrapper(outline: PageOutline, { start, end }: Container): boolean {
+  const size = measureRange(outline, start, end);
+  const pageSize = measureRange(outline, 0);
+  const hasMostText = size.textLength > pageSize.textLength * MAX_TEXT_SHARE;
+  const hasMostProse =
+    getUnlinkedLength(size) > getUnlinkedLength(pageSize) * MAX_TEXT_SHARE;
+  return (
+    size.textLength >= MIN_WRAPPER_TEXT_LENGTH && hasMostText && hasMostProse
+  );
+}
+
+/** A result or teaser may have a header too: its linked heading and a line or two. */
+function isTeaserHeader(
+  { blocks }: PageOutline,
+  { start, end }: Container,
+  role: SectionRole,
+): boolean {
+  return (
+    role === 'header' &&
+    end - start <= MIN_ITEM_COUNT &&
+    blocks
+      .slice(start, end)
+      .some(block => block.kind === 'heading' && block.level > 1)
+  );
+}
