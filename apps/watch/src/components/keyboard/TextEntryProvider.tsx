@@ -1,6 +1,7 @@
 import {
   createContext,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
   type RefObject,
@@ -14,6 +15,15 @@ const SessionRefContext = createContext<SessionRef | null>(null);
 
 export function useTextEntrySessionRef(): SessionRef {
   return useRequiredContext(SessionRefContext, 'SessionRefContext');
+}
+
+/** The session that opened the screen, even if the next one starts while it closes. */
+export function useTextEntrySession(): TextEntrySession {
+  const [session] = useState(useTextEntrySessionRef().current);
+  if (session === null) {
+    throw new Error('The TextEntry route must be opened through useTextEntry');
+  }
+  return session;
 }
 
 /**

@@ -1,3 +1,5 @@
+import type { KeyboardStore } from '../../../../../src/keyboard/keyboardStore';
+
 export type TextEntryKind = 'address' | 'text' | 'email' | 'password';
 
 export interface TextEntryRequest {
@@ -16,4 +18,14 @@ export interface TextEntrySession extends TextEntryRequest {
   inputMethod: 'customKeyboard' | 'textInput';
   /** The validation message for `initialText`, if it was already rejected. */
   initialMessage?: string;
+}
+
+/** The props of the custom keyboard and of the `TextInput` that replaces it. */
+export interface InputMethodProps extends Pick<
+  TextEntryRequest,
+  'kind' | 'label'
+> {
+  store: KeyboardStore;
+  canSubmit: boolean;
+  onSubmit(): void;
 }

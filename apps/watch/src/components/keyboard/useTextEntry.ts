@@ -1,8 +1,8 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppStore } from '../../../../../src/hooks/useStore';
 import { useWatchServices } from '../../../../../src/services/ServicesContext';
 import { selectSettings } from '../../../../../src/settings/settingsSelectors';
+import { useWatchNavigation } from '../../navigation/routes';
 import { useTextEntrySessionRef } from './TextEntryProvider';
 import type { TextEntryRequest, TextEntrySession } from './textEntryRequest';
 
@@ -11,7 +11,7 @@ export type { TextEntryRequest } from './textEntryRequest';
 
 /** Returns the function that asks the user for text, on the keyboard of their choice. */
 export function useTextEntry(): (request: TextEntryRequest) => void {
-  const navigation = useNavigation<NavigationProp<{ TextEntry: undefined }>>();
+  const navigation = useWatchNavigation();
   const sessionRef = useTextEntrySessionRef();
   const store = useAppStore();
   const { systemKeyboard } = useWatchServices();
