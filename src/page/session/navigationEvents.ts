@@ -1,7 +1,16 @@
 import type { HttpErrorKind } from '../../services/HttpClient';
 
+export const LOAD_TIMEOUT_MS = 20_000;
+
 export type LoadFailureKind =
-  HttpErrorKind | 'unsupportedContent' | 'tooManyRedirects' | 'rendererExited';
+  | HttpErrorKind
+  | 'offline'
+  | 'emptyPage'
+  /** The load would repeat a POST, which `retryLoad` then confirms. */
+  | 'formResubmission'
+  | 'unsupportedContent'
+  | 'tooManyRedirects'
+  | 'rendererExited';
 
 export type LoadFailure =
   | { kind: LoadFailureKind; url: string }

@@ -23,7 +23,7 @@ export interface PageRendererCommands {
 /**
  * A renderer draws pages and owns the back and forward stacks. The address
  * bar, sheet, swipes, spinner, timeout, error cards, reader view and history
- * recording belong to the screen above it.
+ * recording belong to the screen above it. The event callbacks never change.
  */
 export interface PageRendererProps extends NavigationEvents {
   ref: Ref<PageRendererCommands>;

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { strings } from '../../../../../src/localization/strings';
+import { watchColors } from '../../../../../src/styles/colors';
+import { useAddressBarHeight } from './useAddressBarHeight';
+
+/** Dims what lies below the address bar, and is centred on the screen. */
+export function LoadingSpinner(): ReactElement {
+  const paddingBottom = useAddressBarHeight();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={strings.common.loading}
+      style={[StyleSheet.absoluteFill, styles.scrim, { paddingBottom }]}
+    >
+      <ActivityIndicator aria-hidden size="large" color={watchColors.accent} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: watchColors.scrim,
+  },
+});

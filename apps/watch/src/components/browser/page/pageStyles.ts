@@ -1,0 +1,43 @@
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { watchColors } from '../../../../../../src/styles/colors';
+
+const LINE_HEIGHT_RATIO = 1.32;
+const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
+
+/** Cards extend this far into the page's side margins, to keep their text wide. */
+export const CARD_OUTSET = 6;
+
+type PageStyleName =
+  | 'body'
+  | 'title'
+  | 'heading'
+  | 'subheading'
+  | 'note'
+  | 'code'
+  | 'inlineCode'
+  | 'small';
+
+export type PageStyles = Record<PageStyleName, TextStyle>;
+
+/** The text styles of a page at the user's `textScale` setting. */
+export function createPageStyles(textScale: number): PageStyles {
+  function createFont(size: number): TextStyle {
+    const fontSize = size * textScale;
+    return {
+      color: watchColors.text,
+      fontSize,
+      lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+    };
+  }
+
+  return StyleSheet.create({
+    body: createFont(14),
+    title: { ...createFont(16), fontWeight: '700', textAlign: 'center' },
+    heading: { ...createFont(15), fontWeight: '700' },
+    subheading: { ...createFont(14), fontWeight: '700' },
+    note: { ...createFont(12), color: watchColors.secondaryText },
+    code: { ...createFont(12), fontFamily: MONOSPACE_FONT },
+    inlineCode: { fontSize: 12 * textScale, fontFamily: MONOSPACE_FONT },
+    small: { fontSize: 12 * textScale },
+  });
+}
