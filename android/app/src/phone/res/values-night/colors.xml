@@ -1,0 +1,4 @@
+<resources>
+    <color name="window_background">#111827</color>
+    <color name="accent">#93C5FD</color>
+</resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="window_background">#EFF6FF</color>
+    <color name="accent">#2563EB</color>
+</resources>

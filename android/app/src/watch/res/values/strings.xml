@@ -1,0 +1,3 @@
+<resources>
+    <string name="complication_text">Web</string>
+</resources>

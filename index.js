@@ -1,0 +1,4 @@
+import { registerApps } from './apps/registerApps';
+import { createReleaseFirebaseLoader } from './src/native/createReleaseFirebaseLoader';
+
+registerApps(createReleaseFirebaseLoader());

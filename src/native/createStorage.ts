@@ -1,0 +1,40 @@
+import type { KeyValueStorage } from '../services/Services';
+
+/**
+ * AsyncStorage binds every key of a call to one SQL statement, also in
+ * `setMany`, which reads the entries back. Before Android 12, SQLite accepts at
+ * most 999 variables in a statement.
+ */
+const MAX_KEYS_PER_CALL = 999;
+
+/** Splits large calls. Each batch is one transaction, and they run in order. */
+export function createStorage(database: KeyValueStorage): KeyValueStorage {
+  return {
+    getAllKeys: () => database.getAllKeys(),
+    async getMany(keys) {
+      const batches = splitIntoBatches(keys);
+      const results = await Promise.all(
+        batches.map(batch => database.getMany(batch)),
+      );
+      return Object.assign({}, ...results);
+    },
+    async setMany(entries) {
+      for (const batch of splitIntoBatches(Object.entries(entries))) {
+        await database.setMany(Object.fromEntries(batch));
+      }
+    },
+    async removeMany(keys) {
+      for (const batch of splitIntoBatches(keys)) {
+        await database.removeMany(batch);
+      }
+    },
+  };
+}
+
+function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  const batches: Item[][] = [];
+  for (let start = 0; start < items.length; start += MAX_KEYS_PER_CALL) {
+    batches.push(items.slice(start, start + MAX_KEYS_PER_CALL));
+  }
+  return batches;
+}
