@@ -4,6 +4,11 @@ import {
 } from './favicons/createFaviconCache';
 import type { Services } from './services/Services';
 import { createStore, type AppStore } from './store/createStore';
+import { purgeLocalTombstones, runMaintenance } from './sync/maintenance';
+import { startSync } from './sync/startSync';
+
+/** Maintenance scans every record, which the first screen does not wait for. */
+export const MAINTENANCE_DELAY_MS = 2000;
 
 /** The objects that outlive every screen. */
 export interface Runtime {
@@ -15,5 +20,17 @@ export interface Runtime {
 export async function startRuntime(services: Services): Promise<Runtime> {
   const store = await createStore(services);
   const favicons = createFaviconCache(services, store);
-  return { store, favicons, stop: favicons.stop };
+  const stopSync = startSync(store, services);
+  const maintenanceTimer = setTimeout(() => {
+    store.dispatch(purgeLocalTombstones());
+    store.dispatch(runMaintenance());
+  }, MAINTENANCE_DELAY_MS);
+
+  function stop(): void {
+    clearTimeout(maintenanceTimer);
+    stopSync();
+    favicons.stop();
+  }
+
+  return { store, favicons, stop };
 }

@@ -1,6 +1,9 @@
 import type { User } from 'firebase/auth';
 import type { FirebaseClient } from '../services/Services';
+import { HISTORY_CLEAR_ID } from '../settings/settingsSlice';
 import type { AppThunk } from '../store/createStore';
+import { dropRecordsWhere, isTombstone } from '../store/dropRecordsWhere';
+import { TABLE_NAMES } from '../store/storageFormat';
 import { removeAccountData, updateProgress } from '../sync/syncSlice';
 import {
   classifyAccountError,
@@ -117,7 +120,9 @@ function callFirebase(
 function assignOwner({ uid, email }: User): AccountThunk {
   return async (dispatch, getState, { persistState }) => {
     const { ownerUid } = getState().syncProgress;
-    if (ownerUid !== null && ownerUid !== uid) {
+    if (ownerUid === null) {
+      dispatch(dropLocalDeletions());
+    } else if (ownerUid !== uid) {
       dispatch(removeAccountData());
     }
     dispatch(
@@ -126,5 +131,19 @@ function assignOwner({ uid, email }: User): AccountThunk {
     // The sign-in holds even if this write fails, which the store reports itself.
     await persistState();
     return 'success';
+  };
+}
+
+/** Deletions made without an account, above all a Clear all, must not reach one. */
+function dropLocalDeletions(): AppThunk {
+  return dispatch => {
+    for (const tableName of TABLE_NAMES) {
+      dispatch(
+        dropRecordsWhere(
+          tableName,
+          ({ record }, id) => isTombstone(record) || id === HISTORY_CLEAR_ID,
+        ),
+      );
+    }
   };
 }

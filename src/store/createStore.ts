@@ -75,6 +75,10 @@ export async function createStore(services: Services): Promise<AppStore> {
   return store;
 }
 
-export function retryFailedWrite(): AppThunk<Promise<boolean>> {
+/** Resolves to whether the current state reached storage. */
+export function flushState(): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, { persistState }) => persistState();
 }
+
+/** A flush also writes whatever an earlier write failed to. */
+export const retryFailedWrite = flushState;

@@ -1,18 +1,47 @@
 import type { KeyValueStorage } from '../services/Services';
-import type { RootState } from './rootReducer';
+import { removeAccountData } from '../sync/syncSlice';
+import { rootReducer, type RootState } from './rootReducer';
 import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   getRecordKey,
   TABLE_NAMES,
   VALUE_NAMES,
+  type ValueName,
 } from './storageFormat';
 
-/**
- * Writes what differs between `storedState` and `state`. Removals go first, so
- * that a new `ownerUid` or cursor is never stored beside records it excludes.
- */
+/** Brings storage from `storedState` to `state`. */
 export async function writeState(
+  storage: KeyValueStorage,
+  storedState: RootState,
+  state: RootState,
+): Promise<void> {
+  const storedOwnerUid = storedState.syncProgress.ownerUid;
+  if (
+    storedOwnerUid === null ||
+    storedOwnerUid === state.syncProgress.ownerUid
+  ) {
+    return writeDifferences(storage, storedState, state);
+  }
+  await removeAccountKeys(storage);
+  const emptyState = rootReducer(storedState, removeAccountData());
+  return writeDifferences(storage, emptyState, state);
+}
+
+/**
+ * Lists the keys, to include records that failed validation. One atomic removal
+ * never leaves records without their owner, or cursors without their records.
+ */
+async function removeAccountKeys(storage: KeyValueStorage): Promise<void> {
+  const prefixes = TABLE_NAMES.map(name => getRecordKey(name, ''));
+  const recordKeys = (await storage.getAllKeys()).filter(key =>
+    prefixes.some(prefix => key.startsWith(prefix)),
+  );
+  await storage.removeMany([...recordKeys, 'syncProgress' satisfies ValueName]);
+}
+
+/** Removals go first, so that a cursor is never stored beside records that it excludes. */
+async function writeDifferences(
   storage: KeyValueStorage,
   storedState: RootState,
   state: RootState,

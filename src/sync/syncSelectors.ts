@@ -1,7 +1,14 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RecordTable } from '../store/createRecordSlice';
 import type { RootState } from '../store/createStore';
+import { TABLE_NAMES, type TableName } from '../store/storageFormat';
+import type { Versioned } from '../store/versioning';
 import type { AccountStatus, SyncStatus } from './syncSlice';
+
+export interface QueuedChange {
+  id: string;
+  record: Versioned;
+}
 
 export interface SyncSummary {
   status: SyncStatus;
@@ -27,20 +34,30 @@ export function selectLastSyncAt(state: RootState): number | null {
   return state.syncProgress.lastSyncAt;
 }
 
-const selectQueueLength = createSelector(
-  [
-    (state: RootState) => state.bookmarks,
-    (state: RootState) => state.history,
-    (state: RootState) => state.settings,
-  ],
-  (...tables: RecordTable<unknown>[]): number =>
-    tables.flatMap(table => Object.values(table).filter(row => row.isQueued))
-      .length,
+/** Memoized per table, so an edit rescans only its own. */
+const getQueuedChanges = weakMapMemoize(
+  (table: RecordTable<Versioned>): QueuedChange[] =>
+    Object.keys(table)
+      .filter(id => table[id].isQueued)
+      .map(id => ({ id, record: table[id].record })),
 );
+
+export function selectQueue(
+  state: RootState,
+  tableName: TableName,
+): QueuedChange[] {
+  return getQueuedChanges(state[tableName]);
+}
 
 /** Zero without an account, where there is nowhere to send changes. */
 export function selectUnsentChangeCount(state: RootState): number {
-  return state.syncProgress.ownerUid === null ? 0 : selectQueueLength(state);
+  if (state.syncProgress.ownerUid === null) {
+    return 0;
+  }
+  return TABLE_NAMES.reduce(
+    (count, tableName) => count + selectQueue(state, tableName).length,
+    0,
+  );
 }
 
 export const selectSyncSummary = createSelector(

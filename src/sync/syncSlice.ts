@@ -63,6 +63,15 @@ export const syncProgressSlice = createSlice({
     updateProgress(state, action: PayloadAction<Partial<SyncProgress>>) {
       Object.assign(state, action.payload);
     },
+    setCursor(
+      state,
+      action: PayloadAction<{
+        tableName: keyof SyncProgress['cursors'];
+        cursor: Cursor | null;
+      }>,
+    ) {
+      state.cursors[action.payload.tableName] = action.payload.cursor;
+    },
   },
 });
 
@@ -100,6 +109,6 @@ export const syncSessionSlice = createSlice({
 /** Resets the records and the sync progress, in one state change. */
 export const removeAccountData = createAction('account/removeData');
 
-export const { updateProgress } = syncProgressSlice.actions;
+export const { updateProgress, setCursor } = syncProgressSlice.actions;
 export const { setSyncStatus, setPullCompleted, retrySync } =
   syncSessionSlice.actions;

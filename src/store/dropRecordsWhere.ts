@@ -1,0 +1,23 @@
+import type { StoredRecord } from './createRecordSlice';
+import type { AppThunk } from './createStore';
+import { getTableActions, selectTable } from './recordTables';
+import type { TableName } from './storageFormat';
+import type { Versioned } from './versioning';
+
+/** Drops the matching records from this device only, without a tombstone. */
+export function dropRecordsWhere(
+  tableName: TableName,
+  isMatch: (storedRecord: StoredRecord<Versioned>, id: string) => boolean,
+): AppThunk {
+  return (dispatch, getState) => {
+    const table = selectTable(getState(), tableName);
+    const ids = Object.keys(table).filter(id => isMatch(table[id], id));
+    if (ids.length > 0) {
+      dispatch(getTableActions(tableName).dropRecords(ids));
+    }
+  };
+}
+
+export function isTombstone(record: Versioned): boolean {
+  return 'deleted' in record && record.deleted === true;
+}
