@@ -35,16 +35,26 @@ export function installDragScrolling(): void {
     drag.scrollTo?.(event);
   }
 
-  function suppressClickAfterDrag(event: MouseEvent): void {
+  function suppressClickUnlessTap(event: MouseEvent): void {
     // A click from the keyboard has a `detail` of 0.
-    if (drag?.scrollTo !== undefined && event.detail > 0) {
+    if (drag !== null && event.detail > 0 && !isTap(drag, event)) {
       event.stopPropagation();
     }
   }
 
   window.addEventListener('pointerdown', startDrag, { capture: true });
   window.addEventListener('pointermove', continueDrag, { capture: true });
-  window.addEventListener('click', suppressClickAfterDrag, { capture: true });
+  window.addEventListener('click', suppressClickUnlessTap, { capture: true });
+}
+
+/** A device delivers no touch to a view that appeared under the finger. */
+function isTap({ start, scrollTo }: Drag, click: MouseEvent): boolean {
+  const clickedNode = click.target as Node;
+  const touchedNode = start.target as Node;
+  return (
+    scrollTo === undefined &&
+    (clickedNode.contains(touchedNode) || touchedNode.contains(clickedNode))
+  );
 }
 
 function beginScroll(start: PointerEvent, axis: Axis): Drag['scrollTo'] {
