@@ -15,7 +15,7 @@ export type ImportResult =
     }
   | { kind: FileProblem | 'writeFailed' };
 
-/** Appends the file's new bookmarks in one atomic write. A refused file changes nothing. */
+/** Appends the file's new bookmarks. A refused file changes nothing. */
 export function importBookmarkFile(
   file: PickedFile,
   onProgress: (fraction: number) => void,

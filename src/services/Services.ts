@@ -7,7 +7,10 @@ import type { HttpClient } from './HttpClient';
 
 export type Unsubscribe = () => void;
 
-/** The subset of AsyncStorage in use. `setMany` and `removeMany` are atomic. */
+/**
+ * The subset of AsyncStorage in use. `setMany` and `removeMany` are atomic up
+ * to 999 keys, and run larger calls as ordered batches.
+ */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -61,6 +64,8 @@ export interface WatchServices extends Services {
   complication: { publish(content: ComplicationContent | null): void };
   /** `distance` is in dp, and positive toward the end of the content. */
   rotaryInput: { subscribe(listener: (distance: number) => void): Unsubscribe };
+  /** While subscribed, the system's default back behaviour is suppressed. */
+  backButton: { subscribe(listener: () => void): Unsubscribe };
   deepLinks: {
     getInitialUrl(): Promise<string | null>;
     subscribe(listener: (url: string) => void): Unsubscribe;
@@ -71,6 +76,7 @@ export interface WatchServices extends Services {
   WebView: WebViewComponent | null;
   /** Draws an image of a page, within the browsing session's cookie jar. */
   PageImage: ComponentType<ImageProps>;
+  /** Never rejects. */
   clearBrowsingData(): Promise<void>;
   exitApp(): void;
 }

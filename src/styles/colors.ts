@@ -19,6 +19,9 @@ export interface Palette {
   onWarningContainer: string;
   success: string;
   star: string;
+  /** Icon tiles. */
+  teal: string;
+  violet: string;
   scrim: string;
   toast: string;
   onToast: string;
@@ -44,6 +47,8 @@ export const phoneLightColors: Palette = {
   onWarningContainer: '#856404',
   success: '#047857',
   star: '#D97706',
+  teal: '#0E7490',
+  violet: '#6D28D9',
   scrim: '#00000073',
   toast: '#111827',
   onToast: '#F9FAFB',
@@ -69,6 +74,8 @@ export const phoneDarkColors: Palette = {
   onWarningContainer: '#FDE68A',
   success: '#34D399',
   star: '#F59E0B',
+  teal: '#67E8F9',
+  violet: '#C4B5FD',
   scrim: '#00000099',
   toast: '#F9FAFB',
   onToast: '#111827',
@@ -95,6 +102,8 @@ export const watchColors: Palette & { functionKey: string } = {
   onWarningContainer: '#FDE68A',
   success: '#34D399',
   star: '#F59E0B',
+  teal: '#67E8F9',
+  violet: '#C4B5FD',
   scrim: '#000000B3',
   toast: '#F9FAFB',
   onToast: '#111827',
