@@ -1,7 +1,86 @@
-import type { ParsedPage } from './pageModel';
+import { Readability } from '@mozilla/readability';
+import { BlockBuilder } from './blocks/BlockBuilder';
+import { tidyBlocks } from './blocks/tidyBlocks';
+import { readHtml } from './html/readHtml';
+import { selectText } from './html/text';
+import type { PageBlock, ParsedPage } from './pageModel';
 import { parsePage } from './parsePage';
+import { DocumentBuilder } from './reader/DocumentBuilder';
+import { prepareBody } from './reader/prepareBody';
+import { isElement } from './reader/ReaderElement';
+import type { ReaderNode } from './reader/ReaderNode';
+import { trimArticle } from './reader/trimArticle';
+import { assembleBlocks } from './sections/assembleBlocks';
 
+/** Below this length Readability retries without its filters. Its default rejects news briefs. */
+const MIN_TEXT_LENGTH = 200;
+
+/**
+ * The article of a page, for reader mode, or null when it has none. The title
+ * and byline are not repeated in `blocks`.
+ */
 export function extractArticle(html: string, url: string): ParsedPage | null {
   const page = parsePage(html, url);
-  return page.hasArticle ? page : null;
+  if (!page.hasArticle) {
+    return null;
+  }
+  const documentBuilder = new DocumentBuilder();
+  readHtml(html, documentBuilder);
+  const document = documentBuilder.createDocument(page.title);
+  prepareBody(documentBuilder.body, page.headline);
+  const article = new Readability(document, {
+    charThreshold: MIN_TEXT_LENGTH,
+    keepClasses: true,
+    serializer: (node: ReaderNode) => node,
+  }).parse();
+  if (!article?.content) {
+    return null;
+  }
+  const title = selectText(
+    page.headline ?? '',
+    article.title ?? '',
+    page.title,
+  );
+  const blocks = trimArticle(
+    buildBlocks(article.content, documentBuilder, page.isRightToLeft),
+    title,
+  );
+  if (!blocks.some(block => 'spans' in block)) {
+    return null;
+  }
+  return {
+    ...page,
+    title,
+    blocks,
+    byline: selectText(article.byline ?? '') || null,
+    forms: [],
+    refresh: null,
+  };
+}
+
+function buildBlocks(
+  content: ReaderNode,
+  documentBuilder: DocumentBuilder,
+  isRightToLeft: boolean,
+): PageBlock[] {
+  const blockBuilder = new BlockBuilder();
+  const { writer } = blockBuilder.state;
+  writer.direction = isRightToLeft ? 'rtl' : undefined;
+
+  function visit(node: ReaderNode): void {
+    if (isElement(node)) {
+      blockBuilder.openElement(
+        node.localName,
+        documentBuilder.getSourceAttributes(node),
+      );
+      node.childNodes.forEach(visit);
+      blockBuilder.closeElement();
+    } else {
+      blockBuilder.addText(node.textContent);
+    }
+  }
+
+  visit(content);
+  tidyBlocks(writer);
+  return assembleBlocks(writer, []);
 }

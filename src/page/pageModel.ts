@@ -81,7 +81,13 @@ export interface FieldBlock extends BlockBase {
 }
 
 export type SectionRole =
-  'navigation' | 'header' | 'footer' | 'sidebar' | 'search' | 'details';
+  | 'navigation'
+  | 'header'
+  | 'footer'
+  | 'sidebar'
+  | 'search'
+  | 'sharing'
+  | 'details';
 
 /** A row that expands the blocks after it that carry its `id`. Never nested. */
 export interface SectionBlock extends BlockBase {
@@ -112,6 +118,8 @@ export interface ParsedPage {
   /** Absolute, in document order. */
   iconUrls: string[];
   refresh: PageRefresh | null;
+  /** The text of the block that repeats the title, which omits the site's name. */
+  headline: string | null;
   /** An article's author line. It is not repeated in `blocks`. */
   byline: string | null;
   isRightToLeft: boolean;
@@ -132,6 +140,7 @@ export function createEmptyPage(url: string): ParsedPage {
     forms: [],
     iconUrls: [],
     refresh: null,
+    headline: null,
     byline: null,
     isRightToLeft: false,
     hasArticle: false,

@@ -36,6 +36,7 @@ export function parsePage(html: string, url: string): ParsedPage {
       .slice(0, MAX_ICON_COUNT)
       .flatMap(href => normalizeUrl(href, baseUrl) ?? []),
     refresh: parseRefresh(metadata.refreshContent, url, baseUrl),
+    headline: layout.headline,
     byline: null,
     isRightToLeft: containers.some(
       ({ name, attributes }) =>

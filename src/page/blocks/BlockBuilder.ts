@@ -1,6 +1,8 @@
 import { FORM_HANDLERS } from '../forms/formHandlers';
+import { isCaptionElement } from '../html/classNames';
 import type { Attributes, HtmlListener } from '../html/readHtml';
 import { isHiddenElement, UNRENDERED_ELEMENTS } from '../html/visibility';
+import { attachCaption } from './attachCaption';
 import {
   createBuildState,
   type CloseHandler,
@@ -57,6 +59,7 @@ export class BlockBuilder implements HtmlListener {
     } else if (BLOCK_ELEMENTS.has(name)) {
       this.closeHandlers.push(this.openBlockElement(name, attributes));
     } else {
+      state.writer.isAtStartTag = true;
       if (attributes.id !== undefined) {
         state.writer.addAnchor(attributes.id);
       }
@@ -122,6 +125,9 @@ export class BlockBuilder implements HtmlListener {
       const end = writer.blocks.length;
       if (end > start) {
         state.containers.push({ name, attributes, start, end });
+        if (isCaptionElement(name, attributes)) {
+          attachCaption(writer, start);
+        }
       }
     };
   }

@@ -6,6 +6,8 @@ export type BlockFormat = { listDepth?: number; isQuoted?: boolean } & (
   { kind: 'paragraph' | 'code' | 'note' } | { kind: 'heading'; level: number }
 );
 
+const PHRASE_START = /^[A-Z][a-z]/;
+const PHRASE_END = /[a-z\d.:,]/;
 const WHITESPACE_RUN = /[ \t\n\r\f]+/g;
 /** Matches when the first letter is Hebrew, Arabic or of a related script. */
 const RIGHT_TO_LEFT_START =
@@ -24,6 +26,8 @@ export class BlockWriter {
   marker: string | undefined;
   /** Grows with every text and block, so a change shows that an element had content. */
   writeCount = 0;
+  /** Whether an inline element has opened since the last text. */
+  isAtStartTag = false;
 
   private spans: Span[] = [];
   private lastStyle: SpanStyle | null = null;
@@ -97,6 +101,13 @@ export class BlockWriter {
     if (text[0] !== words[0]) {
       this.separator ||= ' ';
     }
+    if (
+      this.isAtStartTag &&
+      this.separator === '' &&
+      this.startsNewPhrase(words)
+    ) {
+      this.separator = ' ';
+    }
     // Most text needs no replacement, and these searches cost far less than one.
     const needsCollapsing =
       words.includes('\n') || words.includes('  ') || words.includes('\t');
@@ -106,6 +117,15 @@ export class BlockWriter {
     if (text[text.length - 1] !== words[words.length - 1]) {
       this.separator = ' ';
     }
+  }
+
+  /** Without its style sheet, `<span>May 5</span><span>Updated</span>` would run together. */
+  private startsNewPhrase(words: string): boolean {
+    return (
+      this.lastStyle !== null &&
+      PHRASE_START.test(words) &&
+      PHRASE_END.test(this.spans[this.spans.length - 1].text.slice(-1))
+    );
   }
 
   private appendText(text: string): void {
@@ -132,6 +152,7 @@ export class BlockWriter {
     }
     this.lastStyle = style;
     this.separator = '';
+    this.isAtStartTag = false;
     this.textLength += text.length;
     this.writeCount++;
   }

@@ -1,6 +1,6 @@
 import { FormCollector } from '../forms/FormCollector';
 import type { Attributes } from '../html/readHtml';
-import type { PageBlock } from '../pageModel';
+
 import { BlockWriter } from './BlockWriter';
 import type { Table } from './formatTable';
 
@@ -41,7 +41,6 @@ export interface BuildState {
   /** The `srcset` of a usable `<source>` in the open `<picture>`. */
   pictureSourceSet: string | undefined;
 
-  figure: { captionBlocks: PageBlock[] } | null;
   /** The alternative text of the last icon, which names a link without text. */
   iconLabel: string | undefined;
   lastHref: string | undefined;
@@ -73,7 +72,7 @@ export function createBuildState(): BuildState {
     list: null,
     table: null,
     pictureSourceSet: undefined,
-    figure: null,
+
     iconLabel: undefined,
     lastHref: undefined,
   };

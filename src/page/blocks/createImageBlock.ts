@@ -1,5 +1,6 @@
 import { isWebReference } from '../html/isWebReference';
 import type { Attributes } from '../html/readHtml';
+import { selectText } from '../html/text';
 import type { ImageBlock } from '../pageModel';
 
 /** Lazy-loading scripts keep the real source here, and a placeholder in `src`. */
@@ -64,7 +65,7 @@ export function createImageBlock(
     sourceSet,
     width,
     height,
-    caption: attributes.alt?.trim() ?? '',
+    caption: selectText(attributes.alt),
     isCaptionVisible: false,
   };
 }
@@ -86,7 +87,9 @@ export function resemblesBeacon({
 
 function getLazySource(attributes: Attributes): string | undefined {
   const name = LAZY_SOURCE_ATTRIBUTES.find(candidate => attributes[candidate]);
-  return name === undefined ? undefined : attributes[name];
+  const source = name === undefined ? undefined : attributes[name];
+  // Some scripts keep JSON there.
+  return source?.startsWith('{') ? undefined : source;
 }
 
 function isDrawableSource(source: string): boolean {

@@ -1,6 +1,5 @@
 import type { Attributes } from '../html/readHtml';
-import type { PageBlock } from '../pageModel';
-import { hasLink, joinBlockText } from './blockText';
+
 import type { BuildState, CloseHandler, ElementHandler } from './buildState';
 import {
   createImageBlock,
@@ -26,15 +25,13 @@ function addImage(state: BuildState, attributes: Attributes): void {
   }
   writer.endTextBlock();
   const previousBlock = writer.blocks.at(-1);
-  if (previousBlock?.kind === 'image') {
-    const isFallback =
-      state.isInNoscript && previousBlock.caption === image.caption;
-    if (
-      isFallback ||
-      (image.source !== '' && previousBlock.source === image.source)
-    ) {
-      writer.discardedBlocks.add(previousBlock);
-    }
+  if (
+    state.isInNoscript &&
+    previousBlock?.kind === 'image' &&
+    previousBlock.caption === image.caption
+  ) {
+    // The previous image is the lazy-loading twin of this one.
+    writer.discardedBlocks.add(previousBlock);
   }
   image.href = writer.style.href;
   writer.addBlock(image);
@@ -54,43 +51,6 @@ function readPictureSource(state: BuildState, attributes: Attributes): void {
   }
 }
 
-function openFigure(state: BuildState): CloseHandler {
-  const { writer, figure: outerFigure } = state;
-  const figure = { captionBlocks: [] as PageBlock[] };
-  const start = writer.blocks.length;
-  state.figure = figure;
-  return () => {
-    state.figure = outerFigure;
-    const { captionBlocks } = figure;
-    // A caption with links stays a block of its own, since it may be a headline.
-    if (captionBlocks.length === 0 || captionBlocks.some(hasLink)) {
-      return;
-    }
-    const image = writer.blocks
-      .slice(start)
-      .filter(block => block.kind === 'image')
-      .pop();
-    const caption = joinBlockText(captionBlocks);
-    if (image !== undefined && !image.isCaptionVisible && caption !== '') {
-      image.caption = caption;
-      image.isCaptionVisible = true;
-      captionBlocks
-        .filter(block => 'spans' in block)
-        .forEach(block => writer.discardedBlocks.add(block));
-    }
-  };
-}
-
-function openFigureCaption({ writer, figure }: BuildState): CloseHandler {
-  const start = writer.blocks.length;
-  writer.format = { ...writer.format, kind: 'note' };
-  return () => {
-    if (figure !== null) {
-      figure.captionBlocks = writer.blocks.slice(start);
-    }
-  };
-}
-
 function openNoscript(state: BuildState): CloseHandler {
   const wasInNoscript = state.isInNoscript;
   state.isInNoscript = true;
@@ -105,7 +65,6 @@ export const IMAGE_HANDLERS: Record<string, ElementHandler> = {
   'amp-img': addImage,
   picture: openPicture,
   source: readPictureSource,
-  figure: openFigure,
-  figcaption: openFigureCaption,
+
   noscript: openNoscript,
 };

@@ -1,35 +1,85 @@
-import type { PageBlock, TextBlock } from '../pageModel';
-import { getBlockText } from './blockText';
+import type { ImageBlock, PageBlock, TextBlock } from '../pageModel';
+import { getBlockText, hasLink } from './blockText';
 import type { BlockWriter } from './BlockWriter';
 import { resemblesBeacon } from './createImageBlock';
 
 /** A shorter line beside a teaser's heading is its source or date, not its summary. */
 const MIN_SUMMARY_LENGTH = 80;
 
+const SEPARATOR_TEXT = /^[•·|/\u200b\ufeff]$/;
+/** Responsive pages repeat an image for each layout, with its caption in between. */
+const IMAGE_REPEAT_DISTANCE = 3;
+
 /** Removes repetition that only a style sheet or a large screen makes bearable. */
-export function tidyBlocks({ blocks, discardedBlocks }: BlockWriter): void {
+export function tidyBlocks(writer: BlockWriter): void {
+  const { blocks, discardedBlocks } = writer;
   blocks.forEach((block, index) => {
     if (block.kind === 'heading' && block.href !== undefined) {
-      const neighbors = [
-        ...findSameLinkBlocks(blocks, index, -1, block.href),
-        ...findSameLinkBlocks(blocks, index, 1, block.href),
-      ];
-      for (const neighbor of neighbors) {
-        if (getBlockText(neighbor) === getBlockText(block)) {
-          discardedBlocks.add(neighbor);
-        }
-        removeLink(neighbor);
-      }
+      tidyTeaser(writer, index, block.href);
+    } else if (block.kind === 'image') {
+      tidyImage(writer, index, block);
+    } else if (block.kind === 'paragraph' && isSeparator(block)) {
+      discardedBlocks.add(block);
     }
   });
-  const lastBlock = blocks.at(-1);
-  if (
-    blocks.length > 1 &&
-    lastBlock?.kind === 'image' &&
-    resemblesBeacon(lastBlock)
-  ) {
-    discardedBlocks.add(lastBlock);
+}
+
+function isSeparator({ spans, href }: TextBlock): boolean {
+  return (
+    spans.length === 1 &&
+    spans[0].text.length === 1 &&
+    href === undefined &&
+    SEPARATOR_TEXT.test(spans[0].text)
+  );
+}
+
+function tidyImage(
+  { blocks, discardedBlocks }: BlockWriter,
+  index: number,
+  image: ImageBlock,
+): void {
+  const isRepeated = blocks
+    .slice(Math.max(0, index - IMAGE_REPEAT_DISTANCE), index)
+    .some(
+      block =>
+        block.kind === 'image' &&
+        !discardedBlocks.has(block) &&
+        block.source === image.source &&
+        block.sourceSet === image.sourceSet,
+    );
+  const nextBlock = blocks[index + 1];
+  const isTrailingBeacon =
+    index > 0 && nextBlock === undefined && resemblesBeacon(image);
+  if (isRepeated || isTrailingBeacon) {
+    discardedBlocks.add(image);
   }
+  if (
+    nextBlock?.kind === 'paragraph' &&
+    !hasLink(nextBlock) &&
+    getBlockText(nextBlock) === image.caption
+  ) {
+    image.isCaptionVisible = true;
+    discardedBlocks.add(nextBlock);
+  }
+}
+
+/** Leaves a result or teaser one touch target, its heading, so that its summary reads as text. */
+function tidyTeaser(
+  { blocks, discardedBlocks }: BlockWriter,
+  headingIndex: number,
+  href: string,
+): void {
+  let laterText = getBlockText(blocks[headingIndex]);
+  for (const block of findSameLinkBlocks(blocks, headingIndex, -1, href)) {
+    const text = getBlockText(block);
+    // For example, a site's name above its address.
+    if (laterText.includes(text)) {
+      discardedBlocks.add(block);
+    }
+    laterText = text;
+    removeLink(block);
+  }
+  findSameLinkBlocks(blocks, headingIndex, 1, href).forEach(removeLink);
 }
 
 /** The paragraphs that link to `href`, going from `headingIndex` in the direction of `step`. */
@@ -49,11 +99,10 @@ function findSameLinkBlocks(
   }
 }
 
-/** A result then has one touch target, its heading, and its summary reads as text. */
 function removeLink(block: TextBlock): void {
-  const { href } = block.spans[0];
-  const text = getBlockText(block);
-  if (text.length < MIN_SUMMARY_LENGTH || !text.includes(' ')) {
+  const [{ href, text }] = block.spans;
+  const isAddress = text.includes('/') && !text.trim().includes(' ');
+  if (isAddress || getBlockText(block).length < MIN_SUMMARY_LENGTH) {
     block.kind = 'note';
   }
   delete block.href;

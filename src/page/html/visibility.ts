@@ -21,7 +21,16 @@ export const UNRENDERED_ELEMENTS: ReadonlySet<string> = new Set([
 const HIDING_STYLE =
   /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/i;
 /** Style sheets are not loaded, but these class names mean the same everywhere. */
-const HIDING_CLASS = /(?:^|\s)(?:hidden|hide|is-hidden)(?:\s|$)/;
+const HIDING_CLASSES = new Set([
+  'd-none',
+  'hidden',
+  'hide',
+  'is-hidden',
+  'mw-editsection',
+  'mw-jump',
+  'mw-jump-link',
+  'skip-link',
+]);
 
 export function isHiddenElement(name: string, attributes: Attributes): boolean {
   const { class: className, style } = attributes;
@@ -29,12 +38,16 @@ export function isHiddenElement(name: string, attributes: Attributes): boolean {
     (attributes.hidden !== undefined && !isRevealedLater(attributes)) ||
     (attributes['aria-hidden'] === 'true' && name !== 'a' && name !== 'img') ||
     (style !== undefined && HIDING_STYLE.test(style)) ||
-    (className !== undefined &&
-      className.includes('hid') &&
-      HIDING_CLASS.test(className)) ||
+    (className !== undefined && hasHidingClass(className)) ||
     (name === 'dialog' && attributes.open === undefined);
   // A page hides its root only until a script has run.
   return isMarkedHidden && name !== 'body' && name !== 'html';
+}
+
+function hasHidingClass(className: string): boolean {
+  return className.includes(' ')
+    ? className.split(' ').some(name => HIDING_CLASSES.has(name))
+    : HIDING_CLASSES.has(className);
 }
 
 /** React streams server-rendered content in hidden elements with ids like `S:0`. */

@@ -1,3 +1,4 @@
+import { getBlockText } from '../blocks/blockText';
 import { hasArticle, isNearlyEmpty } from './classifyContent';
 import { findHeadline } from './findHeadline';
 import { findMarkedSections } from './findMarkedSections';
@@ -12,6 +13,7 @@ import type { MarkedOutline, PageOutline, Section } from './outline';
 export interface PageLayout {
   /** The ranges to collapse, ordered and without overlap. */
   sections: Section[];
+  headline: string | null;
   hasArticle: boolean;
   isNearlyEmpty: boolean;
 }
@@ -44,6 +46,8 @@ export function analyzeLayout(
   return {
     // A page of nothing but chrome, such as a site map, stays expanded.
     sections: outline.isChrome.includes(false) ? mergeSections(sections) : [],
+    headline:
+      headlineIndex === -1 ? null : getBlockText(outline.blocks[headlineIndex]),
     hasArticle: isArticle,
     isNearlyEmpty: isNearlyEmpty(outline),
   };

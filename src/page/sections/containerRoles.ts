@@ -1,4 +1,5 @@
 import type { Container } from '../blocks/buildState';
+import { findNameWord } from '../html/classNames';
 import type { SectionRole } from '../pageModel';
 
 const ROLES_BY_ELEMENT = new Map<string, SectionRole>([
@@ -25,7 +26,11 @@ const ROLES_BY_ARIA_ROLE = new Map<string, SectionRole>([
 const ROLES_BY_NAME_WORD = new Map<string, SectionRole>([
   ...createEntries(
     'navigation',
-    'nav navbar navbox navigation subnav topnav menu submenu breadcrumb breadcrumbs toc toolbar share sharing sharedaddy social',
+    'nav navbar navbox navigation subnav topnav menu submenu breadcrumb breadcrumbs toc toolbar',
+  ),
+  ...createEntries(
+    'sharing',
+    'share shares sharing sharebar sharedaddy social',
   ),
   ...createEntries('header', 'header masthead topbar'),
   ...createEntries('footer', 'footer foot ftr colophon'),
@@ -35,18 +40,7 @@ const ROLES_BY_NAME_WORD = new Map<string, SectionRole>([
   ),
 ]);
 
-/** In `has-sidebar` and `sidebar-open` the word describes a state of the layout. */
-const MODIFIER_WORDS = new Set([
-  'has',
-  'with',
-  'no',
-  'without',
-  'is',
-  'tag',
-  'category',
-]);
 const PAGINATION = /paginat|pager|paging/i;
-const WORD = /[A-Z]?[a-z]+|[A-Z]+/g;
 
 function createEntries(
   role: SectionRole,
@@ -72,18 +66,8 @@ export function getDeclaredRole({
 export function getNamedRole({
   attributes,
 }: Container): SectionRole | undefined {
-  const names = `${attributes.id ?? ''} ${attributes.class ?? ''}`;
-  for (const name of names.split(' ')) {
-    const words = (name.match(WORD) ?? []).map(word => word.toLowerCase());
-    const roleWord = words.find(word => ROLES_BY_NAME_WORD.has(word));
-    if (
-      roleWord !== undefined &&
-      !words.some(word => MODIFIER_WORDS.has(word))
-    ) {
-      return ROLES_BY_NAME_WORD.get(roleWord);
-    }
-  }
-  return undefined;
+  const word = findNameWord(attributes, ROLES_BY_NAME_WORD);
+  return word === undefined ? undefined : ROLES_BY_NAME_WORD.get(word);
 }
 
 /** Links to the next page are navigation, but the reader needs them in view. */

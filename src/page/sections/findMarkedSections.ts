@@ -17,6 +17,7 @@ const MIN_ITEM_COUNT = 3;
 /** An element with more of the page's text is a wrapper, or lacks its end tag. */
 const MAX_TEXT_SHARE = 0.6;
 const MIN_WRAPPER_TEXT_LENGTH = 400;
+const MAX_BUTTON_TEXT_LENGTH = 40;
 
 /**
  * The outermost elements that their markup shows to be site chrome or closed
@@ -105,13 +106,18 @@ function fitsRole(
   role: SectionRole,
   isInContent: boolean,
 ): boolean {
-  if (isWrapper(outline, container)) {
+  if (hasMostContent(outline, container)) {
     return false;
   }
   const size = measureRange(outline, container.start, container.end);
   switch (role) {
     case 'navigation':
       return isMostlyLinks(size);
+    case 'sharing':
+      return (
+        size.textLength / (container.end - container.start) <
+          MAX_BUTTON_TEXT_LENGTH || isMostlyLinks(size)
+      );
     case 'header':
       return (
         !isInContent &&
@@ -128,15 +134,23 @@ function fitsRole(
   }
 }
 
-function isWrapper(outline: PageOutline, { start, end }: Container): boolean {
+function isWrapper(outline: PageOutline, container: Container): boolean {
+  const { textLength } = measureRange(outline, container.start, container.end);
+  return (
+    textLength >= MIN_WRAPPER_TEXT_LENGTH && hasMostContent(outline, container)
+  );
+}
+
+function hasMostContent(
+  outline: PageOutline,
+  { start, end }: Container,
+): boolean {
   const size = measureRange(outline, start, end);
   const pageSize = measureRange(outline, 0);
   const hasMostText = size.textLength > pageSize.textLength * MAX_TEXT_SHARE;
   const hasMostProse =
     getUnlinkedLength(size) > getUnlinkedLength(pageSize) * MAX_TEXT_SHARE;
-  return (
-    size.textLength >= MIN_WRAPPER_TEXT_LENGTH && hasMostText && hasMostProse
-  );
+  return hasMostText && hasMostProse;
 }
 
 /** A result or teaser may have a header too: its linked heading and a line or two. */

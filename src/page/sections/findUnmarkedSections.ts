@@ -48,14 +48,19 @@ export function findPageHeader(
   if (contentIndex === -1) {
     return null;
   }
+  // A linked heading starts a result or teaser, and only its notes belong to it.
+  const firstBlock = blocks[contentIndex];
+  const isTeaser =
+    firstBlock.kind === 'heading' && firstBlock.href !== undefined;
   let end = contentIndex;
-  // Short text before the first content, such as a result's site name, belongs to it.
-  while (
-    end > mainStart &&
-    !isChrome[end - 1] &&
-    blocks[end - 1].kind !== 'field' &&
-    !isMenuText(sizes[end - 1])
-  ) {
+  while (end > mainStart && !isChrome[end - 1]) {
+    const { kind } = blocks[end - 1];
+    const isPartOfContent = isTeaser
+      ? kind === 'note' || kind === 'image'
+      : kind !== 'field' && !isMenuText(sizes[end - 1]);
+    if (!isPartOfContent) {
+      break;
+    }
     end--;
   }
   const leadingSize = measureRange(outline, 0, end);

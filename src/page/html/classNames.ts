@@ -1,0 +1,51 @@
+import type { Attributes } from './readHtml';
+
+/** In `has-sidebar` and `tag-social` the word describes the content, not the element. */
+const MODIFIER_WORD =
+  /^(?:has|with|no|without|is|tag|category|enable|enabled)$/;
+const WORD = /[A-Z]?[a-z]+|[A-Z]+/g;
+
+/**
+ * The first word of the element's `id` or class names that `knownWords` has.
+ * Both `site-nav` and `siteNav` contain the word `nav`, and `canvas` does not.
+ */
+export function findNameWord(
+  attributes: Attributes,
+  knownWords: { has(word: string): boolean },
+): string | undefined {
+  for (const name of `${attributes.id ?? ''} ${attributes.class ?? ''}`.split(
+    ' ',
+  )) {
+    const words = (name.match(WORD) ?? []).map(word => word.toLowerCase());
+    const knownWord = words.find(word => knownWords.has(word));
+    if (
+      knownWord !== undefined &&
+      !words.some(word => MODIFIER_WORD.test(word))
+    ) {
+      return knownWord;
+    }
+  }
+  return undefined;
+}
+
+const CAPTION_WORDS = new Set([
+  'caption',
+  'captions',
+  'credit',
+  'credits',
+  'cutline',
+  'figcaption',
+]);
+const CAPTION_FRAGMENT = /caption|credit|cutline/i;
+
+export function isCaptionElement(
+  name: string,
+  attributes: Attributes,
+): boolean {
+  return (
+    name === 'figcaption' ||
+    (attributes.class !== undefined &&
+      CAPTION_FRAGMENT.test(attributes.class) &&
+      findNameWord(attributes, CAPTION_WORDS) !== undefined)
+  );
+}
