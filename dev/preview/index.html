@@ -2,10 +2,12 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Porthole preview</title>
+    <link rel="icon" href="./shell/logo.svg" />
   </head>
   <body>
-    <iframe title="Watch" src="/watch.html" width="227" height="227"></iframe>
-    <iframe title="Phone" src="/phone.html" width="390" height="780"></iframe>
+    <div id="preview"></div>
+    <script type="module" src="./shell/main.tsx"></script>
   </body>
 </html>

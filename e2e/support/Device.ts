@@ -3,6 +3,13 @@ import { readFile } from 'node:fs/promises';
 import type { StorageFailure } from '../../dev/preview/device/deviceControls';
 import { Touchscreen } from './Touchscreen';
 
+declare global {
+  interface Window {
+    /** The arguments of `window.open`, which the fixtures replace. */
+    openedUrls: string[];
+  }
+}
+
 /** A device page of the preview, with the hardware that both devices have. */
 export class Device extends Touchscreen {
   getButton(name: string | RegExp): Locator {
@@ -90,8 +97,9 @@ export class Watch extends Device {
 }
 
 export class Phone extends Device {
+  /** The URLs that the app has passed to the phone's browser. */
   getOpenedUrls(): Promise<string[]> {
-    return this.page.evaluate(() => window.phone.getOpenedUrls());
+    return this.page.evaluate(() => window.openedUrls);
   }
 
   /** Taps `button` and picks a file with `content` in the chooser that opens. */

@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 import {
   getDevicePath,
+  type DeviceName,
   type DeviceParameters,
 } from '../../dev/preview/device/deviceControls';
 import {
@@ -74,6 +75,7 @@ export const test = baseTest.extend<Fixtures & DeviceDefaults>({
     await provide(async options => {
       const context = await browser.newContext(options);
       await network.observeContext(context);
+      await context.addInitScript(recordOpenedUrls);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error));
       pages.push(page);
@@ -109,13 +111,22 @@ export const test = baseTest.extend<Fixtures & DeviceDefaults>({
   },
 });
 
+/** Runs in the page. A real new tab would leave loopback. */
+function recordOpenedUrls(): void {
+  window.openedUrls = [];
+  window.open = url => {
+    window.openedUrls.push(String(url));
+    return null;
+  };
+}
+
 function createSession(page: Page): Promise<CDPSession> {
   return page.context().newCDPSession(page);
 }
 
 async function loadDevice(
   page: Page,
-  deviceName: 'watch' | 'phone',
+  deviceName: DeviceName,
   options: DeviceOptions & DeviceParameters,
 ): Promise<void> {
   const {

@@ -1,5 +1,6 @@
 /** The interface between a device page and its host: the preview or a test. */
 
+export type DeviceName = 'watch' | 'phone';
 export type StorageFailure = 'read' | 'write';
 
 /** The query parameters of `watch.html` and `phone.html`. The viewport sets the size. */
@@ -13,7 +14,6 @@ export interface DeviceParameters {
 }
 
 export interface DeviceControls {
-  isInFlightMode(): boolean;
   setFlightMode(isOn: boolean): void;
   setStorageFailure(failure: StorageFailure | null): void;
   readStorage(): Promise<Record<string, string | null>>;
@@ -29,23 +29,17 @@ export interface WatchControls {
   getHapticTickCount(): number;
 }
 
-export interface PhoneControls {
-  /** The URLs that the app has passed to the phone's browser. */
-  getOpenedUrls(): string[];
-}
-
 declare global {
   interface Window {
     device: DeviceControls;
     watch: WatchControls;
-    phone: PhoneControls;
     /** Written to an empty storage before the app starts. */
     initialStorageEntries?: Record<string, string>;
   }
 }
 
 export function getDevicePath(
-  deviceName: 'watch' | 'phone',
+  deviceName: DeviceName,
   parameters: DeviceParameters,
 ): string {
   const entries = Object.entries(parameters)

@@ -1,26 +1,31 @@
 import type { Connectivity } from '../../../src/services/Services';
 import { createFakeConnectivity } from '../../fakes/createFakeConnectivity';
 import { PROXY_CLEAR_COOKIES_PATH } from '../../server/proxyProtocol';
-import type { DeviceControls } from './deviceControls';
+import type { DeviceName } from './deviceControls';
 
-interface FlightMode extends Pick<
-  DeviceControls,
-  'isInFlightMode' | 'setFlightMode'
-> {
+interface FlightMode {
   connectivity: Connectivity;
+  setFlightMode(isOn: boolean): void;
+}
+
+function getStorageKey(deviceName: DeviceName): string {
+  return `${deviceName}/flightMode`;
+}
+
+export function readFlightMode(deviceName: DeviceName): boolean {
+  return sessionStorage.getItem(getStorageKey(deviceName)) === 'true';
 }
 
 /**
  * Flight mode survives a reload and aborts every `fetch`, so Firebase loses
  * its connection too instead of only being told so.
  */
-export function installFlightMode(deviceName: string): FlightMode {
-  const storageKey = `${deviceName}/flightMode`;
+export function installFlightMode(deviceName: DeviceName): FlightMode {
   const connectivity = createFakeConnectivity();
   let connection = new AbortController();
 
   function setFlightMode(isOn: boolean): void {
-    sessionStorage.setItem(storageKey, String(isOn));
+    sessionStorage.setItem(getStorageKey(deviceName), String(isOn));
     if (isOn) {
       connection.abort(new TypeError('Flight mode is on'));
     } else if (connection.signal.aborted) {
@@ -40,10 +45,6 @@ export function installFlightMode(deviceName: string): FlightMode {
     return browserFetch(request, { signal });
   };
 
-  setFlightMode(sessionStorage.getItem(storageKey) === 'true');
-  return {
-    connectivity,
-    isInFlightMode: () => !connectivity.isOnline(),
-    setFlightMode,
-  };
+  setFlightMode(readFlightMode(deviceName));
+  return { connectivity, setFlightMode };
 }

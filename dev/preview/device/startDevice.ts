@@ -7,6 +7,7 @@ import {
   type ProxyHttpClient,
 } from './createProxyHttpClient';
 import './device.css';
+import type { DeviceName } from './deviceControls';
 import { installBackButton } from './installBackButton';
 import { installDragScrolling } from './installDragScrolling';
 import { installFlightMode } from './installFlightMode';
@@ -27,7 +28,7 @@ const FONTS = [
  * `onBackPress` gets the presses that no `BackHandler` listener consumes.
  */
 export async function startDevice(
-  deviceName: 'watch' | 'phone',
+  deviceName: DeviceName,
   onBackPress?: () => void,
 ): Promise<Services & { http: ProxyHttpClient }> {
   // react-native-web always reports a screen reader.
@@ -38,13 +39,13 @@ export async function startDevice(
   installDragScrolling();
   installFontScale(parameters.fontScale);
   const pressBackButton = installBackButton(onBackPress);
-  const { connectivity, ...flightModeControls } = installFlightMode(deviceName);
+  const { connectivity, setFlightMode } = installFlightMode(deviceName);
   const { setStorageFailure, readStorage, ...storage } =
     await createDeviceStorage(deviceName);
   await Promise.all(FONTS.map(font => document.fonts.load(font)));
 
   window.device = {
-    ...flightModeControls,
+    setFlightMode,
     setStorageFailure,
     readStorage,
     pressBackButton,

@@ -6,17 +6,13 @@ import { browserFiles } from './browserFiles';
 import './phone.css';
 import { SystemBars } from './SystemBars';
 
-const openedUrls: string[] = [];
-
 const services: PhoneServices = {
   ...(await startDevice('phone')),
   files: browserFiles,
   async openInBrowser(url) {
-    openedUrls.push(url);
+    window.open(url, '_blank', 'noopener');
   },
 };
-
-window.phone = { getOpenedUrls: () => openedUrls };
 
 renderInto(
   'screen',

@@ -77,4 +77,5 @@ function Watch(): ReactElement {
 }
 
 document.getElementById('screen')?.classList.add(parameters.shape);
+document.documentElement.classList.toggle('framed', window.parent !== window);
 renderInto('screen', <Watch />);

@@ -1,7 +1,9 @@
-html {
+/* Outside the preview's watch case, this shows the screen's outline. */
+html:not(.framed) {
   background: #d9dee7;
 }
 
+html,
 #screen {
   background: #000;
 }
