@@ -1,15 +1,14 @@
 import { expect, test } from '../support/fixtures';
-import type { Watch } from '../support/Device';
-import { getKey, submitText, typeOnKeyboard } from '../support/typeOnKeyboard';
-
-async function openKeyboard(watch: Watch): Promise<Watch> {
-  await watch.tapButton('Search or address');
-  return watch;
-}
+import {
+  getKey,
+  openKeyboard,
+  submitText,
+  typeOnKeyboard,
+} from '../support/typeOnKeyboard';
 
 test('modes', async ({ openWatch, captureScreenshot }) => {
-  const watch = await openKeyboard(await openWatch());
-  await getKey(watch, 'q').tap({ trial: true });
+  const watch = await openWatch();
+  await openKeyboard(watch);
   await captureScreenshot(watch, 'keyboard-empty');
   await watch.tapRapidly([getKey(watch, 'Shift'), getKey(watch, 'Shift')]);
   await captureScreenshot(watch, 'keyboard-caps-lock');
@@ -23,18 +22,18 @@ test('completions and key preview', async ({
   openWatch,
   captureScreenshot,
 }) => {
-  const watch = await openKeyboard(await openWatch());
+  const watch = await openWatch();
+  await openKeyboard(watch);
   await typeOnKeyboard(watch, 'wik');
   await expect(watch.getButton('wikipedia.org')).toBeVisible();
   await captureScreenshot(watch, 'keyboard-completions');
-  await watch.page.clock.install();
-  await watch.page.clock.pauseAt(Date.now() + 1000);
   await watch.touchDown(getKey(watch, 'p'));
   await captureScreenshot(watch, 'keyboard-key-preview');
 });
 
 test('variants', async ({ openWatch, captureScreenshot }) => {
-  const watch = await openKeyboard(await openWatch());
+  const watch = await openWatch();
+  await openKeyboard(watch);
   await typeOnKeyboard(watch, 'caf');
   await watch.touchDown(getKey(watch, 'e'));
   await watch.touchMove(watch.getButton('ê'));
@@ -50,7 +49,8 @@ test('variants', async ({ openWatch, captureScreenshot }) => {
 });
 
 test('long text', async ({ openWatch, captureScreenshot }) => {
-  const watch = await openKeyboard(await openWatch());
+  const watch = await openWatch();
+  await openKeyboard(watch);
   await typeOnKeyboard(watch, 'when is high tide tomorrow mor');
   await captureScreenshot(watch, 'keyboard-long-text');
   await watch.touchDown(getKey(watch, 'Backspace'));
@@ -59,7 +59,8 @@ test('long text', async ({ openWatch, captureScreenshot }) => {
 });
 
 test('rejected address', async ({ openWatch, captureScreenshot }) => {
-  const watch = await openKeyboard(await openWatch());
+  const watch = await openWatch();
+  await openKeyboard(watch);
   await submitText(watch, 'htp://a.org');
   await captureScreenshot(watch, 'keyboard-message');
   await watch.pressBackButton();
@@ -67,15 +68,27 @@ test('rejected address', async ({ openWatch, captureScreenshot }) => {
 });
 
 test('text input', async ({ openWatch, captureScreenshot }) => {
-  const watch = await openKeyboard(
-    await openWatch({
-      settings: { keyboard: 'system' },
-      hasSystemKeyboard: false,
-    }),
-  );
+  const watch = await openWatch({
+    settings: { keyboard: 'system' },
+    hasSystemKeyboard: false,
+  });
+  await watch.tapButton('Search or address');
   await watch.page.getByRole('textbox').tap();
   await captureScreenshot(watch, 'keyboard-text-input');
   await watch.page.getByRole('textbox').fill('htp://example.org');
   await watch.tapButton('Go');
   await captureScreenshot(watch, 'keyboard-text-input-message');
+});
+
+test('email and password', async ({ openWatch, captureScreenshot }) => {
+  const watch = await openWatch({ hasFirebase: true });
+  for (const name of ['Settings', /^Account/, 'Sign in', /^Email/]) {
+    await watch.tapButton(name);
+  }
+  await typeOnKeyboard(watch, 'sam');
+  await captureScreenshot(watch, 'keyboard-email');
+  await submitText(watch, '@example.org');
+  await watch.tapButton(/^Password/);
+  await typeOnKeyboard(watch, 'tides');
+  await captureScreenshot(watch, 'keyboard-password');
 });

@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import { getKeyLabels } from '../../__tests__/support/getKeyLabels';
 import type { Device } from './Device';
 
-/** Excludes the quick keys, and the keyboard of a screen that is closing. */
+/** Excludes the quick keys, some of which share a label with a key. */
 export function getKey(watch: Device, label: string): Locator {
   return watch.page
     .getByTestId('keys')
@@ -27,4 +27,10 @@ export async function typeOnKeyboard(
 export async function submitText(watch: Device, text: string): Promise<void> {
   await typeOnKeyboard(watch, text);
   await watch.tapButton(/^(Go|Done)$/);
+}
+
+/** Taps Home's field, and waits for the end of the transition. */
+export async function openKeyboard(watch: Device): Promise<void> {
+  await watch.tapButton('Search or address');
+  await getKey(watch, 'p').tap({ trial: true });
 }

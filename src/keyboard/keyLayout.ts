@@ -74,5 +74,5 @@ function createShiftSlotKey(mode: KeyboardMode): KeyDefinition {
     return { type: 'shift', value: 'shift', relativeWidth: SIDE_KEY_WIDTH };
   }
   const value = mode === 'digits' ? 'symbols' : 'digits';
-  return { type: 'mode', value, relativeWidth: SIDE_KEY_WIDTH };
+  return { type: 'mode', value, relativeWidth: 1.6 };
 }

@@ -24,11 +24,13 @@ const CHAR_CODE_A = 'a'.charCodeAt(0);
 /** The lists carry no frequencies, so each list has one weight. */
 const UNCOMMON_WORD_WEIGHT = 1;
 const COMMON_WORD_WEIGHT = 4;
-const DOMAIN_WEIGHT = 8;
+const DOMAIN_WEIGHT = 6;
 /** Divided by the word's rank, following Zipf's law. */
 const TOP_WORD_WEIGHT = 2000;
 /** The count that the shorter context contributes for each letter seen in a context. */
-const SMOOTHING_WEIGHT = 8;
+const SMOOTHING_WEIGHT = 4;
+
+const WORD_START_ROW_INDEXES = getRowIndexes('');
 
 export const letterModelTask = createIncrementalTask(trainLetterModel());
 
@@ -39,7 +41,8 @@ export function getLetterProbabilities(
 ): number[] {
   const context = precedingText.slice(-MAX_CONTEXT_LENGTH).toLowerCase();
   let probabilities: number[] = new Array(LETTER_COUNT).fill(1 / LETTER_COUNT);
-  for (const rowOffset of getRowOffsets(context, context.length)) {
+  for (const rowIndex of getRowIndexes(context)) {
+    const rowOffset = rowIndex * LETTER_COUNT;
     const counts = model.subarray(rowOffset, rowOffset + LETTER_COUNT);
     const totalCount = counts.reduce((sum, count) => sum + count, 0);
     if (totalCount === 0) {
@@ -56,7 +59,6 @@ export function getLetterProbabilities(
   return probabilities;
 }
 
-/** The symbol of `text[index]`. An index before the start is a word boundary. */
 export function getSymbol(text: string, index: number): number {
   const letter = text.charCodeAt(index) - CHAR_CODE_A;
   if (letter >= 0 && letter < LETTER_COUNT) {
@@ -84,27 +86,37 @@ function* trainLetterModel(): Steps<LetterModel> {
 }
 
 function countLetters(model: LetterModel, text: string, weight: number): void {
+  const rowIndexes = WORD_START_ROW_INDEXES.slice();
   for (let index = 0; index < text.length; index++) {
     const symbol = getSymbol(text, index);
     if (symbol < LETTER_COUNT) {
-      for (const rowOffset of getRowOffsets(text, index)) {
-        model[rowOffset + symbol] += weight;
+      for (let length = 0; length <= MAX_CONTEXT_LENGTH; length++) {
+        model[rowIndexes[length] * LETTER_COUNT + symbol] += weight;
       }
+    }
+    appendSymbol(rowIndexes, symbol);
+  }
+}
+
+/**
+ * `rowIndexes[n]` is the row of the last `n` symbols, read as a bijective
+ * base-`SYMBOL_COUNT` number. A dot or boundary fills every position, so that
+ * no context reaches into the previous word.
+ */
+function appendSymbol(rowIndexes: number[], symbol: number): void {
+  const repeatCount = symbol < LETTER_COUNT ? 1 : MAX_CONTEXT_LENGTH;
+  for (let repeat = 0; repeat < repeatCount; repeat++) {
+    for (let length = MAX_CONTEXT_LENGTH; length > 0; length--) {
+      rowIndexes[length] = rowIndexes[length - 1] * SYMBOL_COUNT + symbol + 1;
     }
   }
 }
 
-/** The rows of the contexts that end before `text[index]`, shortest first. */
-function getRowOffsets(text: string, index: number): number[] {
-  const rowOffsets = [0];
-  let rowIndex = 0;
-  for (let length = 1; length <= MAX_CONTEXT_LENGTH; length++) {
-    const symbol = getSymbol(text, index - length);
-    rowIndex = rowIndex * SYMBOL_COUNT + symbol + 1;
-    rowOffsets.push(rowIndex * LETTER_COUNT);
-    if (symbol >= LETTER_COUNT) {
-      break;
-    }
+function getRowIndexes(context: string): number[] {
+  const rowIndexes = new Array<number>(MAX_CONTEXT_LENGTH + 1).fill(0);
+  appendSymbol(rowIndexes, BOUNDARY_SYMBOL);
+  for (let index = 0; index < context.length; index++) {
+    appendSymbol(rowIndexes, getSymbol(context, index));
   }
-  return rowOffsets;
+  return rowIndexes;
 }

@@ -15,7 +15,6 @@ export const keyboard = {
   hidePassword: 'Hide password',
   discardQuestion: 'Discard your text?',
   discard: 'Discard',
-  keepTyping: 'Keep typing',
   describeHiddenText: (count: number): string =>
     count === 1 ? '1 character' : `${count} characters`,
 };

@@ -9,8 +9,9 @@ import {
   getText,
 } from '../../../../src/keyboard/editorState';
 import { createKeyboardStore } from '../../../../src/keyboard/keyboardStore';
+import { strings } from '../../../../src/localization/strings';
+import { ConfirmCard } from '../components/ConfirmCard';
 import { CustomKeyboard } from '../components/keyboard/CustomKeyboard';
-import { DiscardQuestion } from '../components/keyboard/DiscardQuestion';
 import { SystemTextInput } from '../components/keyboard/SystemTextInput';
 import { useTextEntrySession } from '../components/keyboard/TextEntryProvider';
 import type { TextEntrySession } from '../components/keyboard/textEntryRequest';
@@ -35,6 +36,7 @@ export function TextEntryScreen({
     ),
   );
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const keepText = () => setIsAskingToDiscard(false);
   const canSubmit = useSyncExternalStore(store.subscribe, () =>
     isSubmittable(getText(store.getState().editor), session),
   );
@@ -66,19 +68,28 @@ export function TextEntryScreen({
     } else if (text === '' || text === initialText) {
       closeScreen();
     } else {
-      setIsAskingToDiscard(isAsking => !isAsking);
+      setIsAskingToDiscard(true);
     }
   }, [store, initialText, closeScreen]);
+
+  if (isAskingToDiscard) {
+    return (
+      <WatchScreen onBack={keepText}>
+        <ConfirmCard
+          question={strings.keyboard.discardQuestion}
+          confirmLabel={strings.keyboard.discard}
+          confirmIcon="delete"
+          onConfirm={closeScreen}
+          onCancel={keepText}
+        />
+      </WatchScreen>
+    );
+  }
 
   const inputProps = { kind, label, store, canSubmit, onSubmit: submitText };
   return (
     <WatchScreen onBack={handleBack}>
-      {isAskingToDiscard ? (
-        <DiscardQuestion
-          onKeep={() => setIsAskingToDiscard(false)}
-          onDiscard={closeScreen}
-        />
-      ) : inputMethod === 'textInput' ? (
+      {inputMethod === 'textInput' ? (
         <SystemTextInput {...inputProps} />
       ) : (
         <CustomKeyboard {...inputProps} onBackSwipe={handleBack} />

@@ -16,6 +16,7 @@ import { createKeyboardGeometry } from '../../../../../src/keyboard/keyboardGeom
 import { letterModelTask } from '../../../../../src/keyboard/letterModel';
 import { strings } from '../../../../../src/localization/strings';
 import { watchColors } from '../../../../../src/styles/colors';
+import { spacing } from '../../../../../src/styles/sizes';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { EDGE_BUTTON_MARGIN } from '../EdgeButton';
 import { ClearProgress } from './ClearProgress';
@@ -168,6 +169,7 @@ const styles = StyleSheet.create({
   messageRow: {
     position: 'absolute',
     justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
     backgroundColor: watchColors.background,
     pointerEvents: 'none',
   },

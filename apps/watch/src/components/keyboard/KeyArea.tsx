@@ -63,9 +63,9 @@ export const KeyArea = memo(function KeyAreaContent({
         );
     return {
       testID: 'key-area',
-      // Activating at once cancels the screen's back swipe, which would
-      // otherwise take a slide onto a variant. The tracker detects swipes.
-      minDistance: 0,
+      // Activating first cancels the screen's back swipe, which would otherwise
+      // take a slide onto a variant. The tracker detects swipes instead.
+      minDistance: 1,
       disableReanimated: true,
       onTouchesDown: forwardTouches(tracker.handleDown),
       onTouchesMove: forwardTouches(tracker.handleMove),

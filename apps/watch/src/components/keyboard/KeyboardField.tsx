@@ -148,7 +148,7 @@ const styles = StyleSheet.create({
   character: { flexShrink: 0, color: watchColors.text },
   placeholder: { flexShrink: 1, color: watchColors.secondaryText },
   caret: {
-    width: 1.5,
+    width: 2,
     marginHorizontal: 0.5,
     borderRadius: 1,
     backgroundColor: watchColors.accent,

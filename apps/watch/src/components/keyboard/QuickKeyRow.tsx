@@ -1,12 +1,11 @@
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import {
   insertText,
   replaceText,
 } from '../../../../../src/keyboard/editorState';
 import type { KeyboardStore } from '../../../../../src/keyboard/keyboardStore';
-import { radii } from '../../../../../src/styles/sizes';
+import { CompletionList } from './CompletionList';
 import { QuickKey } from './QuickKey';
 import type { TextEntryKind } from './textEntryRequest';
 import { useCompletions } from './useCompletions';
@@ -36,10 +35,6 @@ export const QuickKeyRow = memo(function QuickKeyRowContent({
   scale,
 }: QuickKeyRowProps): ReactElement {
   const completions = useCompletions(kind, textToComplete);
-  const scrollViewRef = useRef<ScrollView>(null);
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
-  }, [textToComplete]);
 
   const insertQuickKey = useCallback(
     (text: string) => store.edit(editor => insertText(editor, text)),
@@ -64,24 +59,11 @@ export const QuickKeyRow = memo(function QuickKeyRowContent({
       {completions.length === 0 ? (
         QUICK_KEYS[kind].leading.map(renderQuickKey)
       ) : (
-        // Gesture handler's ScrollView keeps a drag from becoming a back swipe.
-        <ScrollView
-          ref={scrollViewRef}
-          testID="completions"
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.completions}
-        >
-          {completions.map(({ label, text }) => (
-            <QuickKey
-              key={text}
-              label={label}
-              value={text}
-              scale={scale}
-              onPress={fillField}
-            />
-          ))}
-        </ScrollView>
+        <CompletionList
+          completions={completions}
+          scale={scale}
+          onPick={fillField}
+        />
       )}
       {QUICK_KEYS[kind].trailing.map(renderQuickKey)}
     </View>
@@ -90,5 +72,4 @@ export const QuickKeyRow = memo(function QuickKeyRowContent({
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  completions: { flexGrow: 0, flexShrink: 1, borderRadius: radii.pill },
 });
