@@ -5,8 +5,12 @@ import {
   type ReactElement,
 } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { WebViewMessageEvent } from 'react-native-webview';
+import type {
+  WebViewMessageEvent,
+  WebViewNavigation,
+} from 'react-native-webview';
 import { useAppSelector } from '../../../../../../src/hooks/useStore';
+import { extractArticle } from '../../../../../../src/page/extractArticle';
 import { useWatchServices } from '../../../../../../src/services/ServicesContext';
 import { selectSettings } from '../../../../../../src/settings/settingsSelectors';
 import { normalizeUrl } from '../../../../../../src/url/webUrl';
@@ -33,6 +37,7 @@ export function WebViewRenderer({
   const { textScale, imagesEnabled } = useAppSelector(selectSettings);
   const { fontScale } = useWindowDimensions();
   const { driver, viewRef, viewKey, source } = useWebViewDriver();
+  const [loadedViewKey, setLoadedViewKey] = useState<number | null>(null);
   const [firstUrl] = useState(initialUrl);
   const [navigator] = useState(
     () => new WebViewNavigator(driver, events, createId),
@@ -61,16 +66,19 @@ export function WebViewRenderer({
       async getArticle() {
         const url = navigator.pageUrl;
         const html = await htmlReader.readHtml();
-        if (url === null || html === null) {
-          return null;
-        }
-        const { extractArticle } =
-          await import('../../../../../../src/page/extractArticle');
-        return extractArticle(html, url);
+        return url === null || html === null ? null : extractArticle(html, url);
       },
     }),
     [navigator, htmlReader],
   );
+
+  function handleHistoryUpdate(event: WebViewNavigation) {
+    setLoadedViewKey(viewKey);
+    driver.injectJavaScript(
+      createPageStyleScript({ isScreenRound, imagesEnabled }),
+    );
+    navigator.handleHistoryUpdate(event);
+  }
 
   function handleMessage({ nativeEvent }: WebViewMessageEvent) {
     const message = parsePageMessage(nativeEvent.data);
@@ -90,6 +98,9 @@ export function WebViewRenderer({
       ref={viewRef}
       source={source}
       incognito
+      // `incognito` turns cache reads off at mount, which would make every
+      // back swipe a download. Closing the browser clears the cache.
+      cacheMode={loadedViewKey === viewKey ? 'LOAD_DEFAULT' : 'LOAD_NO_CACHE'}
       thirdPartyCookiesEnabled={false}
       mediaPlaybackRequiresUserAction
       originWhitelist={ALL_ORIGINS}
@@ -98,12 +109,7 @@ export function WebViewRenderer({
       textZoom={Math.round(100 * textScale * fontScale)}
       onShouldStartLoadWithRequest={({ url }) => navigator.handleRequest(url)}
       // On Android this event comes from WebViewClient.doUpdateVisitedHistory.
-      onLoadStart={({ nativeEvent }) => {
-        driver.injectJavaScript(
-          createPageStyleScript({ isScreenRound, imagesEnabled }),
-        );
-        navigator.handleHistoryUpdate(nativeEvent);
-      }}
+      onLoadStart={({ nativeEvent }) => handleHistoryUpdate(nativeEvent)}
       onLoadProgress={({ nativeEvent }) =>
         navigator.handleProgress(nativeEvent)
       }

@@ -1,4 +1,5 @@
 import type { WebViewNavigation } from 'react-native-webview';
+import { removeFragment } from '../../../../../../src/page/session/fragment';
 
 export type LoadAction = 'loadUrl' | 'goBack' | 'goForward' | 'reload';
 
@@ -44,5 +45,9 @@ export function isSameDocumentUrl(
   url: string | null,
   otherUrl: string | null,
 ): boolean {
-  return url !== null && url.split('#')[0] === otherUrl?.split('#')[0];
+  return (
+    url !== null &&
+    otherUrl !== null &&
+    removeFragment(url) === removeFragment(otherUrl)
+  );
 }

@@ -106,7 +106,9 @@ export function createPageStyleScript(style: PageStyle): string {
       if (${!style.imagesEnabled} && document.adoptedStyleSheets) {
         const sheet = new CSSStyleSheet();
         sheet.insertRule('img { display: none !important }');
-        document.adoptedStyleSheets = [...document.adoptedStyleSheets, sheet];
+        sheet.hidesImages = true;
+        const otherSheets = document.adoptedStyleSheets.filter(other => !other.hidesImages);
+        document.adoptedStyleSheets = [...otherSheets, sheet];
       }
     };
     if (document.documentElement) applyStyle();
