@@ -1,11 +1,6 @@
 import type { Persistence } from 'firebase/auth';
-import { createFirebaseLoader } from '../../src/account/createFirebaseLoader';
 import type { FirebaseClient } from '../../src/services/Services';
-import {
-  DEFAULT_EMULATOR_HOSTS,
-  EMULATOR_PROJECT_ID,
-  type EmulatorHosts,
-} from './emulatorSettings';
+import type { EmulatorHosts } from './emulatorSettings';
 
 export interface EmulatorLoaderOptions {
   appName: string;
@@ -17,23 +12,14 @@ export interface EmulatorLoaderOptions {
 /** Creates a `loadFirebase` service that uses the local emulators. */
 export function createEmulatorLoader({
   appName,
-  hosts = DEFAULT_EMULATOR_HOSTS,
-  loadPersistence = loadMemoryPersistence,
+  hosts,
+  loadPersistence,
 }: EmulatorLoaderOptions): () => Promise<FirebaseClient> {
-  return createFirebaseLoader({
-    settings: { projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' },
-    appName,
-    loadPersistence,
-    configureClient({ auth, firestore }, sdk) {
-      sdk.auth.connectAuthEmulator(auth, `http://${hosts.auth}`, {
-        disableWarnings: true,
-      });
-      const [host, port] = hosts.firestore.split(':');
-      sdk.firestore.connectFirestoreEmulator(firestore, host, Number(port));
-    },
-  });
-}
+  async function loadClient(): Promise<FirebaseClient> {
+    const { connectToEmulators } = await import('./connectToEmulators');
+    return connectToEmulators(appName, hosts, await loadPersistence?.());
+  }
 
-async function loadMemoryPersistence(): Promise<Persistence> {
-  return (await import('firebase/auth')).inMemoryPersistence;
+  let client: Promise<FirebaseClient> | undefined;
+  return () => (client ??= loadClient());
 }

@@ -5,7 +5,7 @@ import type { Credentials } from '../../src/account/accountThunks';
 import type { Bookmark } from '../../src/bookmarks/bookmarksSlice';
 import type { HistoryEntry } from '../../src/history/historySlice';
 import { createDocumentData, getCollection } from '../../src/sync/remoteFormat';
-import { createEmulatorLoader } from './createEmulatorLoader';
+import { connectToEmulators } from './connectToEmulators';
 import type { EmulatorHosts } from './emulatorSettings';
 import { createSampleBookmarks, createSampleHistory } from './sampleRecords';
 import { TEST_LOGIN } from './testLogin';
@@ -27,11 +27,7 @@ export async function seedAccount({
   bookmarks = createSampleBookmarks(Date.now()),
   history = createSampleHistory(Date.now()),
 }: SeedOptions = {}): Promise<void> {
-  const loadFirebase = createEmulatorLoader({
-    appName: `seed ${email}`,
-    hosts,
-  });
-  const { auth, firestore } = await loadFirebase();
+  const { auth, firestore } = connectToEmulators(`seed ${email}`, hosts);
   try {
     const { user } = await createUserWithEmailAndPassword(
       auth,

@@ -26,7 +26,7 @@ export function signIn({ email, password }: Credentials): AccountThunk {
   return dispatch =>
     dispatch(
       callFirebase(async ({ auth }) => {
-        const { signInWithEmailAndPassword } = await import('firebase/auth');
+        const { signInWithEmailAndPassword } = await import('./authCalls');
         const { user } = await signInWithEmailAndPassword(
           auth,
           email.trim(),
@@ -41,8 +41,7 @@ export function createAccount({ email, password }: Credentials): AccountThunk {
   return dispatch =>
     dispatch(
       callFirebase(async ({ auth }) => {
-        const { createUserWithEmailAndPassword } =
-          await import('firebase/auth');
+        const { createUserWithEmailAndPassword } = await import('./authCalls');
         const { user } = await createUserWithEmailAndPassword(
           auth,
           email.trim(),
@@ -58,7 +57,7 @@ export function resetPassword(email: string): AccountThunk {
   return async dispatch => {
     const result = await dispatch(
       callFirebase(async ({ auth }) => {
-        const { sendPasswordResetEmail } = await import('firebase/auth');
+        const { sendPasswordResetEmail } = await import('./authCalls');
         await sendPasswordResetEmail(auth, email.trim());
         return 'success';
       }),

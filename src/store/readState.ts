@@ -1,10 +1,12 @@
 import type { KeyValueStorage } from '../services/Services';
 import { parseStoredJson } from './parseStoredJson';
+import { removeAccountKeys } from './removeAccountKeys';
 import type { RootState } from './rootReducer';
 import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   getRecordKey,
+  REMOVAL_MARKER_KEY,
   TABLE_NAMES,
   TABLE_SCHEMAS,
   VALUE_NAMES,
@@ -27,6 +29,10 @@ export async function readState(
     throw new NewerFormatError(
       `Stored format version ${formatVersion} is above ${FORMAT_VERSION}`,
     );
+  }
+  if (keys.includes(REMOVAL_MARKER_KEY)) {
+    await removeAccountKeys(storage);
+    return readState(storage);
   }
 
   const state: Record<string, unknown> = {};

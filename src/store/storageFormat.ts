@@ -7,6 +7,8 @@ import { deviceStateSchema } from './deviceSlice';
 
 export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'formatVersion';
+/** Present while a sign-out removes the account's data. */
+export const REMOVAL_MARKER_KEY = 'isRemovingAccountData';
 
 function createStoredRecordSchema(recordSchema: z.ZodType): z.ZodType {
   return z.object({

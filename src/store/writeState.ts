@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../services/Services';
 import { removeAccountData } from '../sync/syncSlice';
+import { removeAccountKeys } from './removeAccountKeys';
 import { rootReducer, type RootState } from './rootReducer';
 import {
   FORMAT_VERSION,
@@ -7,7 +8,6 @@ import {
   getRecordKey,
   TABLE_NAMES,
   VALUE_NAMES,
-  type ValueName,
 } from './storageFormat';
 
 /** Brings storage from `storedState` to `state`. */
@@ -29,18 +29,9 @@ export async function writeState(
 }
 
 /**
- * Lists the keys, to include records that failed validation. One atomic removal
- * never leaves records without their owner, or cursors without their records.
+ * A device splits a large write into ordered batches. Removals and records go
+ * first, so that an interruption never stores a cursor without its records.
  */
-async function removeAccountKeys(storage: KeyValueStorage): Promise<void> {
-  const prefixes = TABLE_NAMES.map(name => getRecordKey(name, ''));
-  const recordKeys = (await storage.getAllKeys()).filter(key =>
-    prefixes.some(prefix => key.startsWith(prefix)),
-  );
-  await storage.removeMany([...recordKeys, 'syncProgress' satisfies ValueName]);
-}
-
-/** Removals go first, so that a cursor is never stored beside records that it excludes. */
 async function writeDifferences(
   storage: KeyValueStorage,
   storedState: RootState,
@@ -49,11 +40,6 @@ async function writeDifferences(
   const changedEntries: Record<string, string> = {};
   const removedKeys: string[] = [];
 
-  for (const name of VALUE_NAMES) {
-    if (state[name] !== storedState[name]) {
-      changedEntries[name] = JSON.stringify(state[name]);
-    }
-  }
   for (const name of TABLE_NAMES) {
     const table = state[name];
     const storedTable = storedState[name];
@@ -69,6 +55,11 @@ async function writeDifferences(
       if (table[id] === undefined) {
         removedKeys.push(getRecordKey(name, id));
       }
+    }
+  }
+  for (const name of VALUE_NAMES) {
+    if (state[name] !== storedState[name]) {
+      changedEntries[name] = JSON.stringify(state[name]);
     }
   }
 
