@@ -25,6 +25,7 @@ export const browser = {
     footer: 'Site footer',
     sidebar: 'Sidebar',
     search: 'Search',
+    sharing: 'Share',
     details: 'Details',
   },
   fieldLabels: {

@@ -11,11 +11,11 @@ import { textStyles } from '../../styles/textStyles';
 import { WatchPressable } from '../WatchPressable';
 import { useAddressBarHeight } from './useAddressBarHeight';
 
-/** From the top of the screen to the top of the host's letters, in dp. */
-const TEXT_TOP = 19;
+/** From the top of the screen to the middle of the host's line, in dp. */
+const TEXT_CENTER_Y = 22;
 const ICON_SIZE = 12;
 const ICON_GAP = 3;
-const AVERAGE_CHARACTER_WIDTH = 6.2;
+const AVERAGE_CHARACTER_WIDTH = 6.8;
 
 interface AddressBarProps {
   url: string;
@@ -36,7 +36,7 @@ export function AddressBar({
   const { width, isRound } = useScreenShape();
   const height = useAddressBarHeight();
   const lineWidth = isRound
-    ? 2 * Math.sqrt(TEXT_TOP * (width - TEXT_TOP))
+    ? 2 * Math.sqrt(TEXT_CENTER_Y * (width - TEXT_CENTER_Y))
     : width - 2 * spacing.md;
   const textWidth = lineWidth - ICON_SIZE - ICON_GAP;
   const host = getDisplayHost(url);

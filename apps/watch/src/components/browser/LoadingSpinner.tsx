@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { strings } from '../../../../../src/localization/strings';
 import { watchColors } from '../../../../../src/styles/colors';
+import { radii, spacing } from '../../../../../src/styles/sizes';
 import { useAddressBarHeight } from './useAddressBarHeight';
 
 /** Dims what lies below the address bar, and is centred on the screen. */
@@ -14,7 +15,13 @@ export function LoadingSpinner(): ReactElement {
       aria-label={strings.common.loading}
       style={[StyleSheet.absoluteFill, styles.scrim, { paddingBottom }]}
     >
-      <ActivityIndicator aria-hidden size="large" color={watchColors.accent} />
+      <View style={styles.disc}>
+        <ActivityIndicator
+          aria-hidden
+          size="large"
+          color={watchColors.accent}
+        />
+      </View>
     </View>
   );
 }
@@ -24,5 +31,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: watchColors.scrim,
+  },
+  disc: {
+    padding: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: watchColors.card,
   },
 });

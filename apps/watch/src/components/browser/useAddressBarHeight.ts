@@ -1,6 +1,6 @@
 import { useScreenShape } from '../../hooks/useScreenShape';
 
-const ROUND_HEIGHT = 35;
+const ROUND_HEIGHT = 36;
 const RECTANGULAR_HEIGHT = 26;
 
 /** A round screen's bar is taller, because its top is too narrow for text. */

@@ -84,7 +84,7 @@ export function ImageBlockView({
       accessible
       role="img"
       aria-label={label}
-      resizeMode="contain"
+
       resizeMethod="resize"
       onLoad={handleLoad}
       onError={() => setFailedUrl(url)}

@@ -5,7 +5,7 @@ import { radii, spacing } from '../../../../../../src/styles/sizes';
 import { WatchPressable } from '../../WatchPressable';
 import { CARD_OUTSET } from './pageStyles';
 
-/** A full-width touch target within a page: a link, a section or a form field. */
+/** A full-width touch target within a page: a link or a form field. */
 export function PageCard({
   style,
   ...props

@@ -80,20 +80,21 @@ export function PageList({
   // A layout effect's cleanup runs before React detaches the list's ref.
   useLayoutEffect(() => () => saveScrollAnchor(), []);
 
-  // Closing a long select removes the rows under the viewport, so return to its field.
-  const previousItemsRef = useRef(items);
+  // Opening a select adds rows below the viewport, and closing it removes those within.
+  const selectBlockIndex = items.find(
+    ({ content }) => content.kind === 'option',
+  )?.blockIndex;
+  const previousSelectBlockIndexRef = useRef(selectBlockIndex);
+  const scrollToBlock = useEffectEvent((blockIndex: number) =>
+    listRef.current?.scrollToIndex({ index: findItemIndex(items, blockIndex) }),
+  );
   useEffect(() => {
-    const firstOption = previousItemsRef.current.find(
-      ({ content }) => content.kind === 'option',
-    );
-    previousItemsRef.current = items;
-    if (firstOption && form.openSelectId === null) {
-      listRef.current?.scrollToIndex({
-        index: findItemIndex(items, firstOption.blockIndex),
-        viewPosition: 0.3,
-      });
+    const blockIndex = selectBlockIndex ?? previousSelectBlockIndexRef.current;
+    previousSelectBlockIndexRef.current = selectBlockIndex;
+    if (blockIndex !== undefined) {
+      scrollToBlock(blockIndex);
     }
-  }, [items, form.openSelectId]);
+  }, [selectBlockIndex]);
 
   const columnStyle = [styles.column, { width: contentWidth }];
   const paddingBottom = screen.isRound

@@ -21,7 +21,9 @@ export function JavaScriptNotice({
   const searchUrl =
     getFallbackSearchUrl(page.url) ?? getFallbackSearchUrl(requestedUrl);
   return (
-    <View style={styles.notice}>
+    <View
+      style={[styles.notice, searchUrl === null && styles.noticeWithoutAction]}
+    >
       <Icon name="script-text-outline" size={24} color={watchColors.accent} />
       <Text role="heading" style={textStyles.title}>
         {strings.browser.needsJavaScript}
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
+  noticeWithoutAction: { paddingTop: spacing.xl },
   footer: { gap: spacing.xs, paddingTop: spacing.xs },
   warning: {
     padding: spacing.sm,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import {
   Icon,
   type IconName,
@@ -10,7 +10,8 @@ import type {
   SectionRole,
 } from '../../../../../../src/page/pageModel';
 import { watchColors } from '../../../../../../src/styles/colors';
-import { PageCard } from './PageCard';
+import { radii, spacing } from '../../../../../../src/styles/sizes';
+import { WatchPressable } from '../../WatchPressable';
 import { usePageContext } from './PageContext';
 
 const ROLE_ICONS: Record<SectionRole, IconName> = {
@@ -19,6 +20,7 @@ const ROLE_ICONS: Record<SectionRole, IconName> = {
   footer: 'page-layout-footer',
   sidebar: 'page-layout-sidebar-right',
   search: 'magnify',
+  sharing: 'share-variant',
   details: 'text-short',
 };
 
@@ -37,29 +39,42 @@ export function SectionRow({
     ? watchColors.onAccentContainer
     : watchColors.secondaryText;
   return (
-    <PageCard
+    <WatchPressable
       aria-label={label}
       aria-expanded={isExpanded}
       onPress={() => setSectionExpanded(section.id, !isExpanded)}
-      style={isExpanded && styles.expanded}
+      style={styles.target}
     >
-      <Icon name={ROLE_ICONS[section.role]} size={18} color={color} />
-      <Text
-        numberOfLines={section.role === 'details' ? undefined : 2}
-        style={[pageStyles.body, styles.label, { color }]}
-      >
-        {label}
-      </Text>
-      <Icon
-        name={isExpanded ? 'chevron-up' : 'chevron-down'}
-        size={18}
-        color={color}
-      />
-    </PageCard>
+      <View style={[styles.pill, isExpanded && styles.expandedPill]}>
+        <Icon name={ROLE_ICONS[section.role]} size={16} color={color} />
+        <Text
+          numberOfLines={section.role === 'details' ? undefined : 2}
+          style={[pageStyles.body, styles.label, { color }]}
+        >
+          {label}
+        </Text>
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={16}
+          color={color}
+        />
+      </View>
+    </WatchPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  expanded: { backgroundColor: watchColors.accentContainer },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
+  // Slimmer than its touch target, so that it recedes behind the page's content.
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    borderRadius: radii.card,
+    backgroundColor: watchColors.card,
+  },
+  expandedPill: { backgroundColor: watchColors.accentContainer },
   label: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { usePageContext } from './PageContext';
 import { CARD_OUTSET, type PageStyles } from './pageStyles';
 import { SpanText } from './SpanText';
 
-const LIST_INDENT = 10;
+const LIST_INDENT = 15;
 /** Deeper lists indent no further, which leaves room for their text. */
 const MAX_INDENT_LEVEL = 3;
 
