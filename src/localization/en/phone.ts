@@ -207,11 +207,11 @@ export const phone = {
       },
       requests: {
         title: 'What websites see',
-        text: 'The sites you open and your search provider see your requests and IP address. Both apps also ask the sites in your lists for their icons, without cookies.',
+        text: 'The sites you open and your search provider see your requests and IP address. Your watch and phone also ask the sites in your lists for their icons, without cookies.',
       },
       deletion: {
         title: 'Deleting your data',
-        text: 'Deleting a bookmark or visit erases its address and title. Signing out removes your data from that device. Deleting your account removes everything it has synced.',
+        text: 'Deleting a bookmark or visit erases its address and title. Signing out removes your data from that device. Deleting your account removes your email and all your synced bookmarks, history and settings.',
       },
     },
   },

@@ -21,8 +21,13 @@ import { shadows } from '../../../../../src/styles/shadows';
 import { radii, spacing } from '../../../../../src/styles/sizes';
 import { createThemedStyles } from '../../../../../src/styles/theme';
 import { useTranslateTransition } from '../../hooks/useTranslateTransition';
+import { CardSegment } from '../list/CardSegment';
 import { GroupedList } from '../list/GroupedList';
-import { createListItems, type ListItem } from '../list/listItems';
+import {
+  createListItems,
+  type ListItem,
+  type RowItem,
+} from '../list/listItems';
 import type { MatchListProps } from '../list/SearchableList';
 import { BookmarkRow, BookmarkRowContent } from './BookmarkRow';
 import { getRowShift } from './dragGeometry';
@@ -46,21 +51,41 @@ export const BookmarkList = memo(function BookmarkListView({
   // A position among search results names no position in the whole list.
   const canReorder = searchQuery === '';
 
+  function renderRow(item: RowItem<Bookmark>, listIndex: number): ReactElement {
+    const shift = drag
+      ? getRowShift(
+          listIndex - drag.listIndex,
+          dropIndex - drag.item.indexInGroup,
+        )
+      : 0;
+    return (
+      <ShiftingCell
+        drag={drag}
+        shift={shift}
+        isDragged={listIndex === drag?.listIndex}
+      >
+        <CardSegment
+          indexInGroup={item.indexInGroup + shift}
+          groupSize={item.groupSize}
+        >
+          <BookmarkRow
+            item={item}
+            listIndex={listIndex}
+            dragControls={canReorder ? controls : null}
+          />
+        </CardSegment>
+      </ShiftingCell>
+    );
+  }
+
   return (
     <View style={styles.list}>
       <GroupedList
         listRef={listRef}
         items={drag?.items ?? items}
         searchQuery={searchQuery}
-        renderRow={(item, listIndex) => (
-          <ShiftingCell listIndex={listIndex} drag={drag} dropIndex={dropIndex}>
-            <BookmarkRow
-              item={item}
-              listIndex={listIndex}
-              dragControls={canReorder ? controls : null}
-            />
-          </ShiftingCell>
-        )}
+        isScrollEnabled={drag === null}
+        renderRow={renderRow}
       />
       {drag && <DraggedRow drag={drag} fingerOffset={controls.fingerOffset} />}
     </View>
@@ -80,31 +105,27 @@ function createBookmarkItems(bookmarks: Bookmark[]): ListItem<Bookmark>[] {
 }
 
 interface ShiftingCellProps {
-  listIndex: number;
   drag: Drag<Bookmark> | null;
-  dropIndex: number;
+  /** In rows. */
+  shift: number;
+  isDragged: boolean;
   children: ReactNode;
 }
 
-/** Opens a gap at the drop index. It resets without a transition, as the rows' order changes. */
+/** Makes room for the dragged row. On the drop it resets at once, together with the order. */
 function ShiftingCell({
-  listIndex,
   drag,
-  dropIndex,
+  shift,
+  isDragged,
   children,
 }: ShiftingCellProps): ReactElement {
   const styles = useStyles();
-  let translateY = 0;
-  if (drag !== null) {
-    const toIndex = drag.listIndex + dropIndex - drag.item.indexInGroup;
-    translateY =
-      getRowShift(listIndex, drag.listIndex, toIndex) * drag.layout.rowHeight;
-  }
-  const translation = useTranslateTransition(translateY, drag !== null);
+  const translation = useTranslateTransition(
+    shift * (drag?.layout.rowHeight ?? 0),
+    drag !== null,
+  );
   return (
-    <Animated.View
-      style={[translation, listIndex === drag?.listIndex && styles.hidden]}
-    >
+    <Animated.View style={[translation, isDragged && styles.hidden]}>
       {children}
     </Animated.View>
   );

@@ -18,7 +18,6 @@ import { getDisplayHost } from '../../../../../src/url/webUrl';
 import { useDeleteBookmark } from '../../hooks/useDeleteBookmark';
 import type { PhoneNavigation } from '../../navigation/routes';
 import { IconButton } from '../IconButton';
-import { CardSegment } from '../list/CardSegment';
 import type { RowItem } from '../list/listItems';
 import { PageRow, type RowAction } from '../list/PageRow';
 import { SwipeToDelete } from '../list/SwipeToDelete';
@@ -39,7 +38,7 @@ export const BookmarkRow = memo(function BookmarkRowView({
 }: BookmarkRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const deleteBookmark = useDeleteBookmark();
-  const { value: bookmark, indexInGroup, groupSize } = item;
+  const { value: bookmark, groupSize } = item;
   const onDelete = () => deleteBookmark(bookmark.id);
 
   function moveTo(index: number): void {
@@ -55,15 +54,13 @@ export const BookmarkRow = memo(function BookmarkRowView({
   ];
 
   return (
-    <CardSegment indexInGroup={indexInGroup} groupSize={groupSize}>
-      <SwipeToDelete record={bookmark} onDelete={onDelete}>
-        <BookmarkRowContent bookmark={bookmark} actions={actions}>
-          {dragControls && (
-            <DragHandle listIndex={listIndex} controls={dragControls} />
-          )}
-        </BookmarkRowContent>
-      </SwipeToDelete>
-    </CardSegment>
+    <SwipeToDelete record={bookmark} onDelete={onDelete}>
+      <BookmarkRowContent bookmark={bookmark} actions={actions}>
+        {dragControls && (
+          <DragHandle listIndex={listIndex} controls={dragControls} />
+        )}
+      </BookmarkRowContent>
+    </SwipeToDelete>
   );
 });
 

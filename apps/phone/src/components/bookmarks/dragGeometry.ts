@@ -22,22 +22,27 @@ export function getDropIndex(layout: DragLayout, distance: number): number {
 }
 
 /**
- * The scroll speed in dp per millisecond while the dragged row is at `rowTop`
- * in the viewport. It grows with `scrollDurationMs`, to cross long lists.
+ * The scroll speed in dp per millisecond. Only the edge that the finger has
+ * moved toward scrolls. The speed grows with `scrollDurationMs`, to cross long lists.
  */
 export function getScrollSpeed(
   layout: DragLayout,
-  rowTop: number,
+  fingerDistance: number,
   scrollDurationMs: number,
 ): number {
-  const spaceBelow = layout.viewportHeight - rowTop - layout.rowHeight;
-  const upwardPull = clamp(1 - rowTop / SCROLL_ZONE_HEIGHT, 0, 1);
-  const downwardPull = clamp(1 - spaceBelow / SCROLL_ZONE_HEIGHT, 0, 1);
+  const rowTop = layout.rowOffset - layout.scrollOffset + fingerDistance;
+  const edgeDistance =
+    fingerDistance < 0
+      ? rowTop
+      : layout.viewportHeight - rowTop - layout.rowHeight;
+  const zoneFraction = clamp(1 - edgeDistance / SCROLL_ZONE_HEIGHT, 0, 1);
   const speedFactor = Math.min(
     2 ** (scrollDurationMs / SPEED_DOUBLING_MS),
     MAX_SPEED_FACTOR,
   );
-  return (downwardPull - upwardPull) * BASE_SCROLL_SPEED * speedFactor;
+  return (
+    Math.sign(fingerDistance) * zoneFraction * BASE_SCROLL_SPEED * speedFactor
+  );
 }
 
 /** Stops the scrolling once an end of the row's group is in view. */
@@ -56,16 +61,15 @@ export function clampScrollOffset(
   );
 }
 
-/** The number of rows by which the row at `index` moves to make room: -1, 0 or 1. */
-export function getRowShift(
-  index: number,
-  fromIndex: number,
-  toIndex: number,
-): number {
-  if (index > fromIndex && index <= toIndex) {
+/**
+ * The number of rows by which a row moves to make room: -1, 0 or 1. Both
+ * indices are relative to where the dragged row started.
+ */
+export function getRowShift(rowIndex: number, dropIndex: number): number {
+  if (rowIndex > 0 && rowIndex <= dropIndex) {
     return -1;
   }
-  return index < fromIndex && index >= toIndex ? 1 : 0;
+  return rowIndex < 0 && rowIndex >= dropIndex ? 1 : 0;
 }
 
 function clamp(value: number, min: number, max: number): number {

@@ -111,8 +111,7 @@ export function useDragReorder<Value>(
       previousTime = time;
 
       const fingerDistance = fingerOffset.get();
-      const rowTop = layout.rowOffset - layout.scrollOffset + fingerDistance;
-      const speed = getScrollSpeed(layout, rowTop, scrollDurationMs);
+      const speed = getScrollSpeed(layout, fingerDistance, scrollDurationMs);
       scrollDurationMs = speed === 0 ? 0 : scrollDurationMs + frameDurationMs;
       if (speed !== 0) {
         const offset = clampScrollOffset(

@@ -21,6 +21,7 @@ interface GroupedListProps<Value> {
   items: ListItem<Value>[];
   /** The list returns to the top when this changes. */
   searchQuery: string;
+  isScrollEnabled?: boolean;
   renderRow(item: RowItem<Value>, index: number): ReactElement;
 }
 
@@ -28,6 +29,7 @@ export function GroupedList<Value>({
   listRef,
   items,
   searchQuery,
+  isScrollEnabled = true,
   renderRow,
 }: GroupedListProps<Value>): ReactElement {
   const insets = useSafeAreaInsets();
@@ -41,6 +43,7 @@ export function GroupedList<Value>({
       ref={listRef}
       testID="page-list"
       data={items}
+      scrollEnabled={isScrollEnabled}
       keyExtractor={getItemKey}
       getItemType={getItemKind}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
