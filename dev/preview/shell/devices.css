@@ -38,7 +38,7 @@ iframe {
   box-shadow: var(--case-shadow);
 
   /* Enlarged, so that a mouse can hit the keys. */
-  scale: 1.5;
+  transform: scale(1.5);
 
   iframe {
     border-radius: 50%;
