@@ -1,10 +1,11 @@
 import { Readability } from '@mozilla/readability';
 import { BlockBuilder } from './blocks/BlockBuilder';
 import { tidyBlocks } from './blocks/tidyBlocks';
-import { readHtml } from './html/readHtml';
+
 import { selectText } from './html/text';
 import type { PageBlock, ParsedPage } from './pageModel';
 import { parsePage } from './parsePage';
+import { addLeadImage } from './reader/addLeadImage';
 import { DocumentBuilder } from './reader/DocumentBuilder';
 import { prepareBody } from './reader/prepareBody';
 import { isElement } from './reader/ReaderElement';
@@ -20,12 +21,12 @@ const MIN_TEXT_LENGTH = 200;
  * and byline are not repeated in `blocks`.
  */
 export function extractArticle(html: string, url: string): ParsedPage | null {
-  const page = parsePage(html, url);
+  const documentBuilder = new DocumentBuilder();
+  const page = parsePage(html, url, documentBuilder);
   if (!page.hasArticle) {
     return null;
   }
-  const documentBuilder = new DocumentBuilder();
-  readHtml(html, documentBuilder);
+
   const document = documentBuilder.createDocument(page.title);
   prepareBody(documentBuilder.body, page.headline);
   const article = new Readability(document, {
@@ -51,8 +52,8 @@ export function extractArticle(html: string, url: string): ParsedPage | null {
   return {
     ...page,
     title,
-    blocks,
-    byline: selectText(article.byline ?? '') || null,
+    blocks: addLeadImage(blocks, page),
+    byline: selectText(article.byline ?? '').replace(/^by /i, '') || null,
     forms: [],
     refresh: null,
   };

@@ -1,7 +1,7 @@
 import { normalizeUrl } from '../url/webUrl';
 import { BlockBuilder } from './blocks/BlockBuilder';
 import { tidyBlocks } from './blocks/tidyBlocks';
-import { readHtml } from './html/readHtml';
+import { combineListeners, readHtml, type HtmlListener } from './html/readHtml';
 import type { ParsedPage } from './pageModel';
 import { parseRefresh } from './parseRefresh';
 import { analyzeLayout } from './sections/analyzeLayout';
@@ -11,10 +11,20 @@ import { createOutline } from './sections/outline';
 /** Sites list up to twenty icon sizes, and resolving a URL is slow. */
 const MAX_ICON_COUNT = 6;
 
-/** Never throws, whatever `html` contains. `url` is the page's URL after redirects. */
-export function parsePage(html: string, url: string): ParsedPage {
+/**
+ * Never throws, whatever `html` contains. `url` is the page's URL after
+ * redirects. `observer` receives the document too, which saves it a second pass.
+ */
+export function parsePage(
+  html: string,
+  url: string,
+  observer?: HtmlListener,
+): ParsedPage {
   const builder = new BlockBuilder();
-  const { isTruncated } = readHtml(html, builder);
+  const { isTruncated } = readHtml(
+    html,
+    observer ? combineListeners(builder, observer) : builder,
+  );
   const { writer, forms, metadata, containers } = builder.state;
   writer.endTextBlock();
   forms.applyLabels();

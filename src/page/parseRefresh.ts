@@ -2,7 +2,7 @@ import { normalizeUrl } from '../url/webUrl';
 import type { PageRefresh } from './pageModel';
 
 const REFRESH_CONTENT =
-  /^\s*(\d+)[\d.]*(?:\s*[;,]\s*|\s+)(?:url\s*=\s*)?(?:"([^"]*)|'([^']*)|(.+))/i;
+  /^\s*(\d[\d.]*)(?:\s*[;,]\s*|\s+)(?:url\s*=\s*)?(?:"([^"]*)|'([^']*)|(.+))/i;
 
 /** Reads the `content` of a meta refresh. One that only reloads `pageUrl` gives null. */
 export function parseRefresh(
@@ -17,5 +17,5 @@ export function parseRefresh(
   const url = normalizeUrl(match[2] ?? match[3] ?? match[4], baseUrl);
   return url === null || url === pageUrl
     ? null
-    : { url, delaySeconds: Number(match[1]) };
+    : { url, delaySeconds: parseInt(match[1], 10) };
 }

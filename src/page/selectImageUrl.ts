@@ -8,8 +8,7 @@ interface Candidate {
 }
 
 /** A URL may contain commas, but not end in one. Its descriptor is optional. */
-const SOURCE_SET_ENTRY =
-  /([^\s,]\S*?)(?:,+(?=\s|$)|\s+([\d.]+)([wx])[^,]*|(?=\s|$))/g;
+const SOURCE_SET_ENTRY = /([^\s,](?:\S*[^\s,])?)(?:\s+([\d.]+)([wx])[^,]*)?/g;
 
 /**
  * The URL of the smallest source that is at least `targetPixelWidth` wide, or

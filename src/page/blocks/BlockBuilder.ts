@@ -1,7 +1,8 @@
 import { FORM_HANDLERS } from '../forms/formHandlers';
 import { isCaptionElement } from '../html/classNames';
+import { BLOCK_ELEMENTS, UNRENDERED_ELEMENTS } from '../html/elementNames';
+import { isHiddenElement } from '../html/isHiddenElement';
 import type { Attributes, HtmlListener } from '../html/readHtml';
-import { isHiddenElement, UNRENDERED_ELEMENTS } from '../html/visibility';
 import { attachCaption } from './attachCaption';
 import {
   createBuildState,
@@ -13,14 +14,6 @@ import { LIST_HANDLERS } from './listHandlers';
 import { METADATA_HANDLERS } from './metadataHandlers';
 import { TABLE_HANDLERS } from './tableHandlers';
 import { TEXT_HANDLERS } from './textHandlers';
-
-const BLOCK_ELEMENTS = new Set(
-  `address article aside blockquote body caption center dd details dialog div dl dt
-   fieldset figcaption figure footer form frame h1 h2 h3 h4 h5 h6 header hgroup html label legend
-   li main menu nav ol p pre search section summary table td th tr ul`.split(
-    /\s+/,
-  ),
-);
 
 /** Hidden form controls are still submitted, and metadata is never visible. */
 const HIDDEN_HANDLERS = new Map<string, ElementHandler>(

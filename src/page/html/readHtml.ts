@@ -1,3 +1,4 @@
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 import { MAX_NESTING_DEPTH } from '../pageModel';
 
@@ -17,6 +18,7 @@ export function readHtml(
 ): { isTruncated: boolean } {
   let depth = 0;
   let isTruncated = false;
+  let isInRawText = false;
   const parser = new Parser(
     {
       onopentag(name, attributes) {
@@ -25,11 +27,17 @@ export function readHtml(
           parser.pause();
         } else {
           depth++;
-          listener.openElement(name, attributes);
+          isInRawText = name === 'script' || name === 'style';
+          listener.openElement(name, decodeAttributes(attributes));
         }
       },
-      ontext: listener.addText.bind(listener),
+      ontext(text) {
+        listener.addText(
+          !isInRawText && text.includes('&') ? decodeHTML(text) : text,
+        );
+      },
       onclosetag() {
+        isInRawText = false;
         // A tag cut off by the end of the input is closed without being opened.
         if (depth > 0) {
           depth--;
@@ -37,12 +45,46 @@ export function readHtml(
         }
       },
     },
-    // Hermes copies substrings, so a second copy would free no memory.
-    { detachStrings: false },
+    {
+      // The tokenizer then skips through text and values with `indexOf`, instead of character by character.
+      decodeEntities: false,
+      // Hermes copies substrings, so a second copy would free no memory.
+      detachStrings: false,
+    },
   );
   parser.end(html);
   for (; depth > 0; depth--) {
     listener.closeElement();
   }
   return { isTruncated };
+}
+
+/** A listener that passes everything on to `first` and then to `second`. */
+export function combineListeners(
+  first: HtmlListener,
+  second: HtmlListener,
+): HtmlListener {
+  return {
+    openElement(name, attributes) {
+      first.openElement(name, attributes);
+      second.openElement(name, attributes);
+    },
+    addText(text) {
+      first.addText(text);
+      second.addText(text);
+    },
+    closeElement() {
+      first.closeElement();
+      second.closeElement();
+    },
+  };
+}
+
+function decodeAttributes(attributes: Record<string, string>): Attributes {
+  for (const name in attributes) {
+    if (attributes[name].includes('&')) {
+      attributes[name] = decodeHTMLAttribute(attributes[name]);
+    }
+  }
+  return attributes;
 }

@@ -1,6 +1,11 @@
 import { isCaptionElement } from '../html/classNames';
+import {
+  BLOCK_ELEMENTS,
+  UNRENDERED_ELEMENTS,
+  VOID_ELEMENTS,
+} from '../html/elementNames';
+import { isHiddenElement } from '../html/isHiddenElement';
 import type { Attributes, HtmlListener } from '../html/readHtml';
-import { isHiddenElement, UNRENDERED_ELEMENTS } from '../html/visibility';
 import { NODE_FACTORY, ReaderElement } from './ReaderElement';
 import { ReaderText } from './ReaderNode';
 
@@ -21,8 +26,8 @@ const SKIPPED_ELEMENTS = new Set([
 ]);
 /** The document has its own html, head and body, and shows `<noscript>` content. */
 const UNWRAPPED_ELEMENTS = new Set(['html', 'head', 'body', 'noscript', 'wbr']);
-/** Readability's time grows with the square of the depth, so deeper elements become siblings. */
-const MAX_TREE_DEPTH = 48;
+/** Readability's time grows with the square of the depth, so deeper elements are unwrapped. */
+const MAX_TREE_DEPTH = 50;
 /** The attributes that Readability scores. */
 const SCORED_ATTRIBUTES = [
   'class',
@@ -40,12 +45,15 @@ const INDEX_ATTRIBUTE = 'data-index';
 export class DocumentBuilder implements HtmlListener {
   readonly head = new ReaderElement('head', {});
   readonly body = new ReaderElement('body', {});
-  /** The parent to return to at the end of each open element. */
-  private readonly outerParents: ReaderElement[] = [];
+  private readonly openElements: {
+    name: string;
+    outerParent: ReaderElement;
+  }[] = [];
   private readonly sourceAttributes: Attributes[] = [];
   private parent = this.body;
   private skippedDepth = 0;
   private pendingText = '';
+  private isAtLineStart = true;
 
   openElement(name: string, attributes: Attributes): void {
     if (this.skippedDepth > 0) {
@@ -62,22 +70,21 @@ export class DocumentBuilder implements HtmlListener {
       this.skippedDepth = 1;
       return;
     }
-    this.flushText();
-    this.outerParents.push(this.parent);
-    if (UNWRAPPED_ELEMENTS.has(name)) {
-      return;
+    this.flushText(name);
+    this.openElements.push({ name, outerParent: this.parent });
+    if (isMetadata) {
+      this.parent = new ReaderElement(name, { ...attributes });
+      this.head.appendChild(this.parent);
+    } else if (
+      this.openElements.length > MAX_TREE_DEPTH &&
+      !VOID_ELEMENTS.has(name)
+    ) {
+      this.separateUnwrappedBlock(name);
+    } else if (!UNWRAPPED_ELEMENTS.has(name)) {
+      const element = this.createElement(name, attributes);
+      this.parent.appendChild(element);
+      this.parent = element;
     }
-    const element = isMetadata
-      ? new ReaderElement(name, attributes)
-      : this.createElement(name, attributes);
-    const isTooDeep = this.outerParents.length > MAX_TREE_DEPTH;
-    (isMetadata
-      ? this.head
-      : isTooDeep
-        ? this.outerParents[MAX_TREE_DEPTH - 1]
-        : this.parent
-    ).appendChild(element);
-    this.parent = element;
   }
 
   addText(text: string): void {
@@ -89,14 +96,22 @@ export class DocumentBuilder implements HtmlListener {
   closeElement(): void {
     if (this.skippedDepth > 0) {
       this.skippedDepth--;
-    } else {
-      this.flushText();
-      this.parent = this.outerParents.pop() ?? this.body;
+      return;
     }
+    const isTooDeep = this.openElements.length > MAX_TREE_DEPTH;
+    const { name, outerParent } =
+      this.openElements[this.openElements.length - 1];
+    this.flushText(name);
+    if (isTooDeep) {
+      this.separateUnwrappedBlock(name);
+    }
+    this.openElements.pop();
+    this.parent = outerParent;
   }
 
+  /** The part of a DOM `Document` that Readability uses. */
   createDocument(title: string): object {
-    this.flushText();
+    this.flushText('body');
     const documentElement = new ReaderElement('html', {});
     documentElement.appendChild(this.head);
     documentElement.appendChild(this.body);
@@ -146,10 +161,30 @@ export class DocumentBuilder implements HtmlListener {
     return element;
   }
 
-  private flushText(): void {
-    if (this.pendingText !== '') {
-      this.parent.appendChild(new ReaderText(this.pendingText));
-      this.pendingText = '';
+  /** Readability turns two line breaks into a paragraph break. */
+  private separateUnwrappedBlock(name: string): void {
+    if (BLOCK_ELEMENTS.has(name) && this.parent.lastChild?.nodeName !== 'BR') {
+      this.parent.appendChild(new ReaderElement('br', {}));
+      this.parent.appendChild(new ReaderElement('br', {}));
     }
+  }
+
+  /** Adds the text that precedes a start or end tag named `tagName`. */
+  private flushText(tagName: string): void {
+    const text = this.pendingText;
+    const isAtLineEnd = BLOCK_ELEMENTS.has(tagName);
+    const isIndentation =
+      (this.isAtLineStart || isAtLineEnd) &&
+      text.trim() === '' &&
+      this.parent.localName !== 'pre';
+    if (text !== '' && !isIndentation) {
+      this.parent.appendChild(new ReaderText(text));
+    }
+    if (isAtLineEnd && !(this.isAtLineStart && isIndentation)) {
+      // Keeps the lines of a byline apart in its `textContent`.
+      this.parent.appendChild(new ReaderText(' '));
+    }
+    this.pendingText = '';
+    this.isAtLineStart = isAtLineEnd;
   }
 }

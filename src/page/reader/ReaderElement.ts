@@ -1,3 +1,4 @@
+import { VOID_ELEMENTS } from '../html/elementNames';
 import { readHtml, type Attributes } from '../html/readHtml';
 import { ELEMENT_NODE, ReaderNode, ReaderText } from './ReaderNode';
 
@@ -6,8 +7,6 @@ interface ReaderAttribute {
   value: string;
   cloneNode(): ReaderAttribute;
 }
-
-const VOID_ELEMENTS = new Set(['br', 'hr', 'img', 'meta', 'source']);
 
 /** The node constructors of a DOM `Document`. */
 export const NODE_FACTORY = {

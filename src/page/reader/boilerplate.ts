@@ -1,31 +1,34 @@
 import { findNameWord } from '../html/classNames';
 import type { ReaderElement } from './ReaderElement';
 
-/** Class and id words of the parts around and inside an article that are not its text. */
-const BOILERPLATE_WORDS = new Set(
-  `ad ads advert advertisement affiliate bio breadcrumb breadcrumbs comment commentlist comments
-   consent cookie cookies copyright disclaimer disclosure disqus footer meta modal newsletter
-   outbrain pagination popular popup print promo recirc recommended related respond share sharedaddy
-   sharing sidebar signup subscribe subscription taboola tags timestamp toc toolbar tools trending`.split(
-    /\s+/,
-  ),
+/** Class and id words of page parts that are never an article's text, however long they are. */
+const SECTION_WORDS = new Set(
+  `comment commentlist comments consent cookie cookies disqus footer outbrain popular recirc
+   recommended related respond taboola trending`.split(/\s+/),
 );
 
-/** A word inside a sentence or a code sample is text, whatever its class. */
-const INLINE_ELEMENTS = new Set([
-  'a',
-  'b',
-  'code',
-  'em',
-  'i',
-  'img',
-  'span',
-  'strong',
-]);
+/** These name small widgets, but also occur on the text itself, as in `subscription-content`. */
+const WIDGET_WORDS =
+  `ad ads advert advertisement affiliate bio breadcrumb breadcrumbs copyright
+  disclaimer disclosure meta modal newsletter pagination popup print promo share sharedaddy sharing
+  sidebar signup subscribe subscription tags timestamp toc toolbar tools`.split(
+    /\s+/,
+  );
+
+const BOILERPLATE_WORDS = new Set([...SECTION_WORDS, ...WIDGET_WORDS]);
+const MAX_WIDGET_WORD_COUNT = 150;
 
 export function isBoilerplate(element: ReaderElement): boolean {
+  const { localName, attributeValues } = element;
+  if (
+    localName === 'img' ||
+    findNameWord(attributeValues, BOILERPLATE_WORDS) === undefined
+  ) {
+    return false;
+  }
   return (
-    !INLINE_ELEMENTS.has(element.localName) &&
-    findNameWord(element.attributeValues, BOILERPLATE_WORDS) !== undefined
+    findNameWord(attributeValues, SECTION_WORDS) !== undefined ||
+    element.textContent.split(/\s+/, MAX_WIDGET_WORD_COUNT + 1).length <=
+      MAX_WIDGET_WORD_COUNT
   );
 }

@@ -5,8 +5,10 @@ import { isElement, type ReaderElement } from './ReaderElement';
 export interface TextContainer {
   element: ReaderElement;
   proseLength: number;
-  /** Higher for more prose, for prose soon after the headline, and outside boilerplate. */
-  score: number;
+  /** From 0 to 1. Highest directly after the headline and outside boilerplate. */
+  weight: number;
+  /** False before the headline, after another h1 and inside boilerplate. */
+  belongsToHeadline: boolean;
 }
 
 const INLINE_ELEMENTS = new Set(
@@ -14,16 +16,25 @@ const INLINE_ELEMENTS = new Set(
     ' ',
   ),
 );
+/** The paragraphs in these belong to the container around them. */
+const GROUPING_ELEMENTS = new Set(['blockquote', 'dd', 'dl', 'li', 'ol', 'ul']);
 const MIN_PARAGRAPH_LENGTH = 60;
-/** This much prose between the headline and a container halves its score. */
+/** This much prose between the headline and a container halves its weight. */
 const HALVING_PROSE_LENGTH = 1500;
-const BOILERPLATE_WEIGHT = 0.1;
+const BOILERPLATE_WEIGHT = 0.05;
 const BEFORE_HEADLINE_WEIGHT = 0.3;
 
+/** `element` followed by its ancestors, innermost first. */
 export function getAncestry(element: ReaderElement | null): ReaderElement[] {
-  return element === null
-    ? []
-    : [element, ...getAncestry(element.parentElement)];
+  const ancestry: ReaderElement[] = [];
+  for (
+    let ancestor = element;
+    ancestor !== null;
+    ancestor = ancestor.parentElement
+  ) {
+    ancestry.push(ancestor);
+  }
+  return ancestry;
 }
 
 /** Measures the prose of `body`, and lists the elements that are named as boilerplate. */
@@ -32,49 +43,65 @@ export function findTextContainers(
   headline: ReaderElement | null,
 ): { containers: TextContainer[]; boilerplate: ReaderElement[] } {
   const headlineAncestry = new Set(getAncestry(headline));
-  const containers = new Map<
-    ReaderElement,
-    TextContainer & { distanceWeight: number }
-  >();
+  const containers = new Map<ReaderElement, TextContainer>();
   const boilerplate: ReaderElement[] = [];
   let isAfterHeadline = headline === null;
+  let isAfterOtherHeadline = false;
   let precedingProseLength = 0;
 
   function addParagraph(
     element: ReaderElement,
     length: number,
-    weight: number,
+    isInBoilerplate: boolean,
   ): void {
+    const distanceWeight = isAfterHeadline
+      ? 1 / (1 + precedingProseLength / HALVING_PROSE_LENGTH)
+      : BEFORE_HEADLINE_WEIGHT;
     const container = containers.get(element) ?? {
       element,
       proseLength: 0,
-      score: 0,
-      distanceWeight: isAfterHeadline
-        ? 1 / (1 + precedingProseLength / HALVING_PROSE_LENGTH)
-        : BEFORE_HEADLINE_WEIGHT,
+      weight: distanceWeight * (isInBoilerplate ? BOILERPLATE_WEIGHT : 1),
+      belongsToHeadline:
+        isAfterHeadline && !isAfterOtherHeadline && !isInBoilerplate,
     };
     container.proseLength += length;
-    container.score += length * weight * container.distanceWeight;
     containers.set(element, container);
-    precedingProseLength += isAfterHeadline ? length * weight : 0;
+    precedingProseLength += isAfterHeadline && !isInBoilerplate ? length : 0;
   }
 
   /** Returns the length of the unlinked text that `element` adds to its parent's line. */
-  function visit(element: ReaderElement, outerWeight: number): number {
-    let weight = outerWeight;
-    if (!headlineAncestry.has(element) && isBoilerplate(element)) {
+  function visit(
+    element: ReaderElement,
+    parent: ReaderElement,
+    isParentInBoilerplate: boolean,
+  ): number {
+    const { localName } = element;
+    const isInline = INLINE_ELEMENTS.has(localName);
+    // A word inside a sentence or a code sample is text, whatever its class.
+    const isMarked =
+      !isInline && !headlineAncestry.has(element) && isBoilerplate(element);
+    const isInBoilerplate = isParentInBoilerplate || isMarked;
+    if (isMarked) {
       boilerplate.push(element);
-      weight *= BOILERPLATE_WEIGHT;
     }
+    isAfterOtherHeadline ||= localName === 'h1' && precedingProseLength > 0;
     isAfterHeadline ||= element === headline;
+
+    const container =
+      GROUPING_ELEMENTS.has(localName) && !isMarked ? parent : element;
     let length = 0;
-    for (const child of element.childNodes) {
+    let hasLineBreak = false;
+    for (
+      let child = element.firstChild;
+      child !== null;
+      child = child.nextSibling
+    ) {
       length += isElement(child)
-        ? visit(child, weight)
+        ? visit(child, container, isInBoilerplate)
         : child.textContent.trim().length;
+      hasLineBreak ||= child.nodeName === 'BR';
     }
-    const { localName, parentElement } = element;
-    if (INLINE_ELEMENTS.has(localName)) {
+    if (isInline) {
       return localName === 'a' ? 0 : length;
     }
     if (
@@ -83,18 +110,16 @@ export function findTextContainers(
       element !== headline
     ) {
       // Text that only line breaks divide is its own container.
-      const isParagraph =
-        localName === 'p' ||
-        !element.children.some(child => child.localName === 'br');
+      const isOwnContainer = isMarked || (hasLineBreak && localName !== 'p');
       addParagraph(
-        isParagraph && element !== body ? (parentElement ?? body) : element,
+        isOwnContainer ? container : parent,
         length,
-        weight,
+        isInBoilerplate,
       );
     }
     return 0;
   }
 
-  visit(body, 1);
+  visit(body, body, false);
   return { containers: [...containers.values()], boilerplate };
 }

@@ -5,8 +5,12 @@ import {
 } from './findTextContainers';
 import type { ReaderElement } from './ReaderElement';
 
-/** How many levels of wrappers may separate the parts of one article. */
-const MAX_WRAPPER_DEPTH = 3;
+/** More prose is no further evidence, so long comments cannot outweigh a short article. */
+const MAX_SCORED_LENGTH = 4000;
+/** How many levels above the main container the other parts of its article may branch off. */
+const MAX_WRAPPER_DEPTH = 8;
+/** A shorter container must match the main one in the classes of all its wrappers too. */
+const MIN_LOOSE_PART_LENGTH = 400;
 
 /**
  * Removes the causes of Readability's worst results: comments or teasers that
@@ -25,7 +29,7 @@ export function prepareBody(
     return;
   }
   const mainContainer = containers.reduce((best, container) =>
-    container.score > best.score ? container : best,
+    getScore(container) > getScore(best) ? container : best,
   );
   const parts = findParts(mainContainer, containers);
   const wrappers = new Set(parts.flatMap(getAncestry));
@@ -37,6 +41,10 @@ export function prepareBody(
   }
   // Readability favours this class name.
   joinParts(parts).className = 'article';
+}
+
+function getScore({ proseLength, weight }: TextContainer): number {
+  return Math.min(proseLength, MAX_SCORED_LENGTH) * weight;
 }
 
 function findHeadlineElement(
@@ -67,40 +75,51 @@ function findParts(
   mainContainer: TextContainer,
   containers: TextContainer[],
 ): ReaderElement[] {
-  const mainAncestry = getAncestry(mainContainer.element);
-  if (
-    mainAncestry
-      .slice(0, MAX_WRAPPER_DEPTH)
-      .every(element => element.className === '')
-  ) {
-    return [mainContainer.element];
-  }
+  const mainAncestry = getAncestry(mainContainer.element).slice(
+    0,
+    MAX_WRAPPER_DEPTH + 1,
+  );
   return containers
-    .map(({ element }) => element)
-    .filter(element => isSameTemplate(element, mainAncestry));
+    .filter(
+      container =>
+        container === mainContainer || isSameTemplate(container, mainAncestry),
+    )
+    .map(({ element }) => element);
 }
 
 function isSameTemplate(
-  element: ReaderElement,
+  container: TextContainer,
   mainAncestry: ReaderElement[],
 ): boolean {
-  let ancestor: ReaderElement | null = element;
-  let hasSharedClass = false;
-  for (const mainAncestor of mainAncestry.slice(0, MAX_WRAPPER_DEPTH + 1)) {
-    if (ancestor === mainAncestor) {
-      return ancestor === element || hasSharedClass;
-    }
-    if (
-      ancestor?.localName !== mainAncestor.localName ||
-      ancestor.className !== mainAncestor.className ||
-      !isPlainWrapper(ancestor)
-    ) {
-      return false;
-    }
-    hasSharedClass ||= ancestor.className !== '';
-    ancestor = ancestor.parentElement;
+  const { element, proseLength, belongsToHeadline } = container;
+  if (!belongsToHeadline || element.className !== mainAncestry[0].className) {
+    return false;
   }
-  return false;
+  const ancestry = getAncestry(element);
+  const commonIndex = ancestry.findIndex(ancestor =>
+    mainAncestry.includes(ancestor),
+  );
+  if (commonIndex <= 0) {
+    return false;
+  }
+  const wrappers = ancestry.slice(0, commonIndex);
+  const mainWrappers = mainAncestry.slice(
+    0,
+    mainAncestry.indexOf(ancestry[commonIndex]),
+  );
+  const classPath = getClassPath(wrappers);
+  const hasSameWrappers =
+    classPath.trim() !== '' && classPath === getClassPath(mainWrappers);
+  const isLongPart =
+    element.className !== '' && proseLength >= MIN_LOOSE_PART_LENGTH;
+  return (
+    (hasSameWrappers || isLongPart) &&
+    [...wrappers, ...mainWrappers].every(isPlainWrapper)
+  );
+}
+
+function getClassPath(elements: ReaderElement[]): string {
+  return elements.map(element => element.className).join(' ');
 }
 
 function isPlainWrapper({ localName }: ReaderElement): boolean {
@@ -109,15 +128,15 @@ function isPlainWrapper({ localName }: ReaderElement): boolean {
 
 /** Makes the paragraphs of all `parts` children of their common ancestor, and returns it. */
 function joinParts(parts: ReaderElement[]): ReaderElement {
-  let level = parts;
-  while (level.length > 1) {
-    const parents = new Set(
-      level.flatMap(element => element.parentElement ?? []),
-    );
-    level.forEach(unwrapElement);
-    level = [...parents];
-  }
-  return level[0];
+  const ancestries = parts.map(getAncestry);
+  const commonAncestry = ancestries.reduce((common, ancestry) =>
+    common.filter(element => ancestry.includes(element)),
+  );
+  const wrappers = new Set(
+    ancestries.flatMap(ancestry => ancestry.slice(0, -commonAncestry.length)),
+  );
+  wrappers.forEach(unwrapElement);
+  return commonAncestry[0];
 }
 
 function unwrapElement(element: ReaderElement): void {

@@ -12,7 +12,7 @@ const MAX_DATELINE_LENGTH = 110;
 /** A heading like "Related" ends the article only when at least this share precedes it. */
 const MIN_SHARE_BEFORE_APPENDIX = 0.6;
 
-const SENTENCE_END = /[.!?…:。！？"”’»)]$/;
+const SENTENCE_END = /[.!?…。！？"”’»)]$/;
 const DATELINE =
   /^(?:by|posted|published|updated)\b|\b\d{1,2}:\d\d\b|\b(?:19|20)\d\d\b/i;
 const IMAGE_CREDIT =

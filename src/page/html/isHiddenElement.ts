@@ -1,23 +1,5 @@
 import type { Attributes } from './readHtml';
 
-/** Elements whose content is code, media or a fallback for media. */
-export const UNRENDERED_ELEMENTS: ReadonlySet<string> = new Set([
-  'annotation',
-  'annotation-xml',
-  'audio',
-  'canvas',
-  'datalist',
-  'iframe',
-  'noembed',
-  'noframes',
-  'rp',
-  'script',
-  'style',
-  'svg',
-  'template',
-  'video',
-]);
-
 const HIDING_STYLE =
   /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/i;
 /** Style sheets are not loaded, but these class names mean the same everywhere. */
