@@ -5,7 +5,7 @@ export const watch = {
   favoriteAdded: 'Added to favourites',
   favoriteRemoved: 'Removed from favourites',
   bookmarkAction: 'Bookmark',
-  historyHint: 'Pages you open show up here.',
+  historyHint: 'Visited pages show here.',
   historyOffHint: 'Turn on Save history in Settings.',
   clearHistoryQuestion: 'Clear all history?',
   clearHistoryMessage: "This can't be undone.",

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import { getInitial } from '../../../../src/favicons/letterTile';
 import { useFavicon } from '../../../../src/hooks/useFavicon';
@@ -21,20 +21,23 @@ export function ComplicationPublisher(): null {
   const iconPngBase64 = useFavicon(favorite?.url ?? null);
   const publishedContent = useRef<ComplicationContent | null>(undefined);
 
-  useEffect(() => {
+  const publishIfChanged = useEffectEvent(() => {
     const content =
       title === undefined
         ? null
         : { initial: getInitial(title), title, iconPngBase64 };
-    if (shallowEqual(content, publishedContent.current)) {
-      return undefined;
-    }
-    const timer = setTimeout(() => {
+    if (!shallowEqual(content, publishedContent.current)) {
       publishedContent.current = content;
       complication.publish(content);
-    }, PUBLISH_DELAY_MS);
+    }
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(publishIfChanged, PUBLISH_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [complication, title, iconPngBase64]);
+  }, [title, iconPngBase64]);
+  // The app can exit during the delay.
+  useEffect(() => publishIfChanged, []);
 
   return null;
 }

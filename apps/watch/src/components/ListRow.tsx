@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View, type AccessibilityProps } from 'react-native';
 import { Icon, type IconName } from '../../../../src/components/shared/Icon';
 import { watchColors } from '../../../../src/styles/colors';
-import { radii, spacing } from '../../../../src/styles/sizes';
+import { radii } from '../../../../src/styles/sizes';
 import { useScreenShape } from '../hooks/useScreenShape';
 import { textStyles } from '../styles/textStyles';
 import { WatchPressable } from './WatchPressable';
@@ -33,14 +33,16 @@ export function ListRow({
   isHighlighted,
   ...pressableProps
 }: ListRowProps): ReactElement {
-  const isNarrow = useScreenShape().width < NARROW_WIDTH_LIMIT;
+  const { width, isRound } = useScreenShape();
   return (
     <WatchPressable
       aria-label={detail ? `${title}, ${detail}` : title}
       {...pressableProps}
       style={[
         styles.row,
-        isNarrow && styles.narrowRow,
+        width < NARROW_WIDTH_LIMIT && styles.narrowRow,
+        !isRound && styles.rectangularRow,
+        !leading && !icon && styles.rowWithoutIcon,
         isHighlighted && styles.highlightedRow,
       ]}
     >
@@ -77,7 +79,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: watchColors.card,
   },
-  narrowRow: { gap: 7, paddingHorizontal: spacing.md },
+  narrowRow: { gap: 6, paddingHorizontal: 10 },
+  rectangularRow: { marginHorizontal: 7 },
+  rowWithoutIcon: { paddingLeft: 16 },
   highlightedRow: { backgroundColor: watchColors.accentContainer },
   texts: { flex: 1 },
   // A right-to-left title stays beside its icon and above its detail.

@@ -35,7 +35,7 @@ export function MessageCard({
 }: MessageCardProps): ReactElement {
   const { isCompact, isRound } = useScreenShape();
   const colors = TONE_COLORS[tone];
-  const diameter = isCompact ? 36 : 48;
+  const diameter = isCompact || children ? 36 : 48;
   const circleStyle = {
     width: diameter,
     height: diameter,
@@ -48,6 +48,7 @@ export function MessageCard({
         style={[
           styles.body,
           isRound && styles.roundBody,
+          isRound && !icon && styles.roundBodyWithoutIcon,
           !action && styles.bodyWithoutAction,
         ]}
       >
@@ -75,11 +76,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    paddingVertical: spacing.xs,
+    paddingTop: 6,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.md,
   },
   roundBody: { paddingHorizontal: '11%' },
-  bodyWithoutAction: { paddingBottom: spacing.xl },
+  // A title is wider than an icon, so it starts further from the top curve.
+  roundBodyWithoutIcon: { paddingTop: spacing.xl },
+  bodyWithoutAction: { paddingBottom: spacing.lg },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,6 +11,7 @@ interface PillButtonProps {
   icon?: IconName;
   variant?: ButtonVariant;
   isDisabled?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -20,6 +21,7 @@ export function PillButton({
   icon,
   variant = 'primary',
   isDisabled,
+  maxFontScale,
   style,
   onPress,
 }: PillButtonProps): ReactElement {
@@ -32,7 +34,10 @@ export function PillButton({
       style={[styles.pill, { backgroundColor: colors.background }, style]}
     >
       {icon && <Icon name={icon} size={22} color={colors.icon} />}
-      <Text style={[textStyles.label, styles.label, { color: colors.label }]}>
+      <Text
+        maxFontSizeMultiplier={maxFontScale}
+        style={[textStyles.label, styles.label, { color: colors.label }]}
+      >
         {label}
       </Text>
     </WatchPressable>
@@ -44,8 +49,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: 6,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },

@@ -17,7 +17,7 @@ import { useScreenShape } from '../hooks/useScreenShape';
 /** From the screen's centre to a row's centre, as fractions of the radius. */
 const CENTER_DISTANCES = [0, 0.4, 0.7, 1];
 const SCALES = [1, 0.95, 0.78, 0.6];
-const OPACITIES = [1, 1, 0.7, 0.3];
+const OPACITIES = [1, 1, 0.8, 0.45];
 /** A taller cell, such as a paragraph, scales like a row of this height. */
 const MAX_ROW_HEIGHT = 72;
 

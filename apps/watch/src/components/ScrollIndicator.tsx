@@ -37,13 +37,16 @@ function getSegmentPath(
     : `M${start} A${radius} ${radius} 0 0 1 ${end}`;
 }
 
-/** Follows the screen's right edge, and is hidden while the content fits. */
+/**
+ * Follows the screen's right edge, and is hidden while the content fits. Its
+ * parent must reach the bottom of the screen.
+ */
 export function ScrollIndicator({
   position: { offset, contentHeight, viewportHeight },
 }: {
   position: ScrollPosition;
 }): ReactElement {
-  const { width, isRound } = useScreenShape();
+  const { width, height, isRound } = useScreenShape();
   const radius = isRound ? width / 2 - EDGE_INSET : null;
 
   const visibilityStyle = useAnimatedStyle(() => ({
@@ -61,7 +64,10 @@ export function ScrollIndicator({
   });
 
   return (
-    <Animated.View aria-hidden style={[styles.indicator, visibilityStyle]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.indicator, { height }, visibilityStyle]}
+    >
       <Svg
         width={CANVAS_WIDTH}
         height={TRACK_HEIGHT + 2 * STROKE_WIDTH}
@@ -79,7 +85,6 @@ export function ScrollIndicator({
 const styles = StyleSheet.create({
   indicator: {
     position: 'absolute',
-    top: 0,
     right: 0,
     bottom: 0,
     justifyContent: 'center',

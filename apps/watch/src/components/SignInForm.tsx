@@ -82,9 +82,9 @@ export function SignInForm({
 const styles = StyleSheet.create({
   fields: {
     flexGrow: 1,
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: { color: watchColors.accent },
+  title: { marginBottom: 2, color: watchColors.accent },
 });

@@ -41,15 +41,15 @@ export function WatchToast({
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: '12%',
-    right: '12%',
+    left: '10%',
+    right: '10%',
     bottom: '14%',
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   pill: {
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: 7,
     borderRadius: spacing.xl,
     backgroundColor: watchColors.toast,

@@ -5,7 +5,6 @@ import { useAppDispatch, useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { useWatchServices } from '../../../../src/services/ServicesContext';
 import { watchColors } from '../../../../src/styles/colors';
-import { spacing } from '../../../../src/styles/sizes';
 import { describeSyncStatus } from '../../../../src/sync/describeSyncStatus';
 import {
   selectAccountEmail,
@@ -79,6 +78,6 @@ export function AccountScreen({
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'stretch', marginVertical: spacing.xs },
+  button: { alignSelf: 'stretch', marginVertical: 2 },
   email: { maxWidth: '100%', color: watchColors.text },
 });

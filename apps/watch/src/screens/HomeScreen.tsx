@@ -1,33 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
-import { selectSearchProvider } from '../../../../src/settings/settingsSelectors';
 import { selectHasWriteFailed } from '../../../../src/store/storageSlice';
-import { watchColors } from '../../../../src/styles/colors';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../../../src/styles/sizes';
-import { Clock } from '../components/Clock';
+import { MIN_TOUCH_SIZE, spacing } from '../../../../src/styles/sizes';
 import { EDGE_BUTTON_MARGIN, EdgeButton } from '../components/EdgeButton';
 import { useAddressEntry } from '../components/keyboard/useAddressEntry';
 import { PillButton } from '../components/PillButton';
+import { ProviderChip } from '../components/ProviderChip';
 import { RoundButton } from '../components/RoundButton';
-import { WatchPressable } from '../components/WatchPressable';
 import { WatchScreen } from '../components/WatchScreen';
 import { useScreenShape } from '../hooks/useScreenShape';
 import type { WatchScreenProps } from '../navigation/routes';
-import { MAX_CONTROL_FONT_SCALE, textStyles } from '../styles/textStyles';
 
-const REGULAR_SIZES = { top: 55, field: 52, circle: 48, edgeButton: 32 };
-const COMPACT_SIZES = { top: 48, field: 48, circle: 38, edgeButton: 27 };
+/** Keeps the field's label on one line, since Home does not scroll. */
+const MAX_FIELD_FONT_SCALE = 1.1;
+const REGULAR_SIZES = { field: 52, circle: 48, edgeButton: 32 };
+const COMPACT_SIZES = { field: 48, circle: 38, edgeButton: 27 };
 
 export function HomeScreen({
   navigation,
 }: WatchScreenProps<'Home'>): ReactElement {
-  const providerName = useAppSelector(selectSearchProvider).name;
   const hasWriteFailed = useAppSelector(selectHasWriteFailed);
   const enterAddress = useAddressEntry();
   const sizes = useScreenShape().isCompact ? COMPACT_SIZES : REGULAR_SIZES;
-  const providerLabel = `${strings.common.searchWith} ${providerName}`;
   // The shortcuts overlap the invisible top of the edge button's touch target.
   const edgeButtonStyle = {
     marginTop: sizes.edgeButton + EDGE_BUTTON_MARGIN - MIN_TOUCH_SIZE,
@@ -36,27 +32,11 @@ export function HomeScreen({
   return (
     <WatchScreen>
       <View style={styles.column}>
-        <View style={styles.clock}>
-          <Clock />
-        </View>
-        <WatchPressable
-          aria-label={providerLabel}
-          onPress={() => navigation.navigate('SearchProvider')}
-          style={[styles.chipTarget, { height: sizes.top }]}
-        >
-          <View style={styles.chip}>
-            <Text
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              style={[textStyles.caption, styles.chipLabel]}
-            >
-              {providerLabel}
-            </Text>
-          </View>
-        </WatchPressable>
+        <ProviderChip onPress={() => navigation.navigate('SearchProvider')} />
         <PillButton
           icon="magnify"
           label={strings.watch.searchOrAddress}
+          maxFontScale={MAX_FIELD_FONT_SCALE}
           onPress={() =>
             enterAddress(url => navigation.navigate('Browser', { url }))
           }
@@ -91,20 +71,7 @@ export function HomeScreen({
 
 const styles = StyleSheet.create({
   column: { flex: 1, justifyContent: 'space-between' },
-  clock: { position: 'absolute', top: 6, left: 0, right: 0 },
-  chipTarget: {
-    maxWidth: '80%',
-    alignSelf: 'center',
-    justifyContent: 'flex-end',
-  },
-  chip: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 5,
-    borderRadius: radii.pill,
-    backgroundColor: watchColors.accentContainer,
-  },
-  chipLabel: { color: watchColors.onAccentContainer },
-  field: { marginHorizontal: '5%' },
+  field: { marginHorizontal: '4%' },
   shortcuts: {
     zIndex: 1,
     flexDirection: 'row',
