@@ -9,7 +9,7 @@ export interface IncrementalTask<Result> {
   runToCompletion(): Result;
 }
 
-const ITEMS_PER_STEP = 200;
+const ITEMS_PER_STEP = 100;
 
 export function createIncrementalTask<Result>(
   steps: Steps<Result>,

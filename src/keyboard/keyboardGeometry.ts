@@ -45,9 +45,10 @@ const RECTANGULAR_BANDS = {
 const ROUND_MAX_ROW_WIDTH = 0.93;
 const RECTANGULAR_ROW_WIDTH = 0.98;
 const ROUND_FIELD_WIDTH = 0.55;
+const RECTANGULAR_FIELD_WIDTH = 0.88;
 const ROUND_QUICK_KEY_ROW_WIDTH = 0.79;
 const VARIANT_CELL_SIZE = 0.13;
-const RECTANGULAR_VARIANT_CELL_SIZE = 0.155;
+const RECTANGULAR_VARIANT_CELL_SIZE = 0.159;
 
 const VARIANT_PANEL_PADDING = 2;
 const MAX_VARIANT_COLUMN_COUNT = 6;
@@ -58,8 +59,12 @@ export function createKeyboardGeometry(
   const { width, height, isRound } = screen;
   const bands = isRound ? ROUND_BANDS : RECTANGULAR_BANDS;
 
-  function createBand(top: number, bottom: number, roundWidth: number): Bounds {
-    const bandWidth = width * (isRound ? roundWidth : RECTANGULAR_ROW_WIDTH);
+  function createBand(
+    top: number,
+    bottom: number,
+    widthFraction: number,
+  ): Bounds {
+    const bandWidth = width * widthFraction;
     return {
       x: (width - bandWidth) / 2,
       y: top * height,
@@ -68,15 +73,19 @@ export function createKeyboardGeometry(
     };
   }
 
-  const keyArea = { ...createBand(bands.keys, bands.submit, 1), x: 0, width };
+  const keyArea = createBand(bands.keys, bands.submit, 1);
   return {
     screen,
     scale: (width + height) / 2 / REFERENCE_SCREEN_SIZE,
-    field: createBand(bands.field, bands.quickKeys, ROUND_FIELD_WIDTH),
+    field: createBand(
+      bands.field,
+      bands.quickKeys,
+      isRound ? ROUND_FIELD_WIDTH : RECTANGULAR_FIELD_WIDTH,
+    ),
     quickKeyRow: createBand(
       bands.quickKeys,
       bands.keys,
-      ROUND_QUICK_KEY_ROW_WIDTH,
+      isRound ? ROUND_QUICK_KEY_ROW_WIDTH : RECTANGULAR_ROW_WIDTH,
     ),
     keyArea,
     keysByMode: {

@@ -1,16 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updateSettings } from '../../../src/settings/updateSettings';
-import {
-  getFieldLabel,
-  openKeyboard,
-  pressButton,
-} from './support/openKeyboard';
+import { getFieldLabel, openKeyboard } from './support/openKeyboard';
 import { renderWatchApp, swipeScreen } from './support/renderWatchApp';
 import {
   activateKey,
   submitText,
+  touchKey,
   typeOnKeyboard,
 } from './support/typeOnKeyboard';
+import { pressButton } from './support/watchActions';
 
 const UNSUPPORTED_SCHEME = 'Use an address that starts with http or https.';
 const chooseSystemKeyboard = store =>
@@ -150,6 +148,11 @@ describe('a password, with the system keyboard chosen', () => {
   it('gets no completions', async () => {
     await advanceTime();
     expect(screen.queryByTestId('completions')).toBeNull();
+  });
+
+  it('gets no key preview', () => {
+    touchKey('g', 'onTouchesDown');
+    expect(screen.queryByTestId('key-preview', { hidden: true })).toBeNull();
   });
 
   it('is revealed on request', async () => {

@@ -1,10 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { findButton, renderWatchApp } from './renderWatchApp';
-
-export async function pressButton(name: string | RegExp) {
-  const button = await findButton(name);
-  await act(async () => fireEvent.press(button));
-}
+import { screen } from '@testing-library/react-native';
+import { renderWatchApp } from './renderWatchApp';
+import { pressButton } from './watchActions';
 
 /** Starts the app and presses Home's field. */
 export async function openKeyboard(

@@ -15,7 +15,6 @@ import {
 import { createKeyboardGeometry } from '../../../../../src/keyboard/keyboardGeometry';
 import { letterModelTask } from '../../../../../src/keyboard/letterModel';
 import { strings } from '../../../../../src/localization/strings';
-import { watchColors } from '../../../../../src/styles/colors';
 import { spacing } from '../../../../../src/styles/sizes';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { EDGE_BUTTON_MARGIN } from '../EdgeButton';
@@ -62,16 +61,46 @@ export function CustomKeyboard({
     (index: number) => store.edit(current => moveCaret(current, index)),
     [store],
   );
-  const togglePassword = useCallback(
-    () => setIsPasswordShown(isShown => !isShown),
-    [],
-  );
-  const isCaretAtEnd = editor.caretIndex === editor.characters.length;
-  const { y: rowTop, height: rowHeight, x: rowInset } = geometry.quickKeyRow;
+
+  function renderQuickKeyRow(): ReactElement {
+    if (message !== null) {
+      return (
+        <ValidationMessage
+          message={message}
+          maxFontSizeMultiplier={1}
+          style={styles.message}
+        />
+      );
+    }
+    if (kind === 'password') {
+      const { hidePassword, showPassword } = strings.keyboard;
+      return (
+        <QuickKey
+          label={isPasswordShown ? hidePassword : showPassword}
+          scale={geometry.scale}
+          onPress={() => setIsPasswordShown(!isPasswordShown)}
+        />
+      );
+    }
+    const isCaretAtEnd = editor.caretIndex === editor.characters.length;
+    return (
+      <QuickKeyRow
+        kind={kind}
+        textToComplete={isCaretAtEnd ? getText(editor) : ''}
+        store={store}
+        scale={geometry.scale}
+      />
+    );
+  }
 
   return (
     <>
-      <View aria-hidden={variantPanel !== null} style={StyleSheet.absoluteFill}>
+      {/* Not collapsable: `aria-hidden` would re-parent the keys and cancel the slide onto a variant. */}
+      <View
+        collapsable={false}
+        aria-hidden={variantPanel !== null}
+        style={StyleSheet.absoluteFill}
+      >
         <SubmitKey
           kind={kind}
           height={
@@ -83,26 +112,7 @@ export function CustomKeyboard({
         <View
           style={[styles.quickKeyRow, getBoundsStyle(geometry.quickKeyRow)]}
         >
-          {message === null &&
-            (kind === 'password' ? (
-              <QuickKey
-                label={
-                  isPasswordShown
-                    ? strings.keyboard.hidePassword
-                    : strings.keyboard.showPassword
-                }
-                value=""
-                scale={geometry.scale}
-                onPress={togglePassword}
-              />
-            ) : (
-              <QuickKeyRow
-                kind={kind}
-                textToComplete={isCaretAtEnd ? getText(editor) : ''}
-                store={store}
-                scale={geometry.scale}
-              />
-            ))}
+          {renderQuickKeyRow()}
           {pressedKey?.type === 'backspace' && editor.characters.length > 0 && (
             <ClearProgress scale={geometry.scale} />
           )}
@@ -116,25 +126,6 @@ export function CustomKeyboard({
           onBackSwipe={onBackSwipe}
         />
       </View>
-      {message !== null && (
-        <View
-          style={[
-            styles.messageRow,
-            {
-              top: rowTop,
-              minHeight: rowHeight,
-              left: rowInset,
-              right: rowInset,
-            },
-          ]}
-        >
-          <ValidationMessage
-            message={message}
-            maxFontSizeMultiplier={1}
-            style={styles.message}
-          />
-        </View>
-      )}
       {pressedKey?.type === 'character' && !editor.isPassword && (
         <KeyPreview
           character={applyShift(pressedKey.value, editor.shiftState)}
@@ -166,12 +157,11 @@ export function CustomKeyboard({
 
 const styles = StyleSheet.create({
   quickKeyRow: { flexDirection: 'row', justifyContent: 'center' },
-  messageRow: {
-    position: 'absolute',
-    justifyContent: 'center',
+  message: {
+    flex: 1,
+    alignSelf: 'center',
     paddingHorizontal: spacing.sm,
-    backgroundColor: watchColors.background,
-    pointerEvents: 'none',
+    fontSize: 11,
+    lineHeight: 12,
   },
-  message: { fontSize: 11, lineHeight: 12 },
 });

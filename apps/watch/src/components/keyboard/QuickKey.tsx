@@ -10,15 +10,15 @@ const MAX_WIDTH = 124;
 
 interface QuickKeyProps {
   label: string;
-  /** What `onPress` receives. */
-  value: string;
+  /** What `onPress` receives. Defaults to `label`. */
+  value?: string;
   scale: number;
   onPress(value: string): void;
 }
 
 export const QuickKey = memo(function QuickKeyContent({
   label,
-  value,
+  value = label,
   scale,
   onPress,
 }: QuickKeyProps): ReactElement {

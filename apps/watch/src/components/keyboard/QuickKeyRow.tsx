@@ -45,13 +45,7 @@ export const QuickKeyRow = memo(function QuickKeyRowContent({
     [store],
   );
   const renderQuickKey = (text: string) => (
-    <QuickKey
-      key={text}
-      label={text}
-      value={text}
-      scale={scale}
-      onPress={insertQuickKey}
-    />
+    <QuickKey key={text} label={text} scale={scale} onPress={insertQuickKey} />
   );
 
   return (

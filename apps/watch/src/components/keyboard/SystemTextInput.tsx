@@ -30,7 +30,7 @@ export function SystemTextInput({
       <Text
         role="heading"
         numberOfLines={1}
-        style={[textStyles.title, styles.title]}
+        style={[textStyles.caption, styles.title]}
       >
         {label}
       </Text>
@@ -72,7 +72,11 @@ const styles = StyleSheet.create({
     paddingBottom: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
   },
-  title: { marginHorizontal: spacing.sm, color: watchColors.accent },
+  title: {
+    marginHorizontal: spacing.sm,
+    color: watchColors.accent,
+    fontWeight: '700',
+  },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.lg,

@@ -19,7 +19,10 @@ export function useTextEntry(): (request: TextEntryRequest) => void {
   return useCallback(
     request => {
       function openScreen(
-        session: Omit<TextEntrySession, 'kind' | 'label' | 'onSubmit'>,
+        session: Pick<
+          TextEntrySession,
+          'inputMethod' | 'initialText' | 'initialMessage'
+        >,
       ) {
         sessionRef.current = { ...request, ...session };
         navigation.navigate('TextEntry');
