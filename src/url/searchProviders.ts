@@ -1,4 +1,4 @@
-import providerList from './searchProviders.json';
+import providerList from './searchProviderList.json';
 
 export interface SearchProvider {
   id: string;
