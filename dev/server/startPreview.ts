@@ -1,6 +1,5 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { ViteDevServer } from 'vite';
+import { seedAccount } from '../firebase/seedAccount';
 import { TEST_LOGIN } from '../firebase/testLogin';
 import { previewOrigin } from './environment';
 import { findMissingPrerequisite, startEmulators } from './startEmulators';
@@ -14,7 +13,7 @@ const { values: options } = parseArgs({
   },
 });
 
-async function startVite(): Promise<ViteDevServer> {
+async function startVite(): Promise<void> {
   process.env.PREVIEW_INTERNET = options['no-internet'] ? 'off' : 'on';
   process.env.VITE_CONFIG_NATIVE_IGNORE_WARNING = 'true';
   const { createServer } = await import('vite');
@@ -22,7 +21,7 @@ async function startVite(): Promise<ViteDevServer> {
     configFile: 'dev/vite.config.mts',
     logLevel: 'warn',
   });
-  return server.listen();
+  await server.listen();
 }
 
 /** From here on, this process exits when the emulators have exited. */
@@ -43,14 +42,6 @@ async function startSyncBackend(): Promise<void> {
   await emulators.ready;
 }
 
-/** Under tsx, `require` and `import()` would each load their own Firebase SDK. */
-async function seedTestAccount(server: ViteDevServer): Promise<void> {
-  const { seedAccount } = await server.ssrLoadModule(
-    resolve('dev/firebase/seedAccount.ts'),
-  );
-  await seedAccount();
-}
-
 function shouldStartEmulators(): boolean {
   if (options['no-emulators']) {
     return false;
@@ -68,10 +59,10 @@ function exitWithError(message: string): never {
 }
 
 async function startPreview(): Promise<void> {
-  const server = await startVite();
+  await startVite();
   if (shouldStartEmulators()) {
     await startSyncBackend();
-    await seedTestAccount(server);
+    await seedAccount();
     console.log(`\nPorthole preview: ${previewOrigin}/`);
     console.log(`Test login: ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`);
   } else {

@@ -43,6 +43,11 @@ div[style*='display: none']:has(> [aria-hidden='true'][style*='visibility']) {
   }
 }
 
+/* Yoga lets text shrink below its longest word. React Native Web sets `dir` on text. */
+:where(#screen [dir]) {
+  min-width: 0;
+}
+
 /* A native text input has a caret and no focus ring. */
 input,
 textarea {

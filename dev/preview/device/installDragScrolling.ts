@@ -42,6 +42,17 @@ export function installDragScrolling(): void {
     }
   }
 
+  // Chromium ignores a tap during a fling, even one that scrolls nothing.
+  function preventFling(event: TouchEvent): void {
+    if (drag?.scrollTo !== undefined && event.cancelable) {
+      event.preventDefault();
+    }
+  }
+
+  window.addEventListener('touchmove', preventFling, {
+    capture: true,
+    passive: false,
+  });
   window.addEventListener('pointerdown', startDrag, { capture: true });
   window.addEventListener('pointermove', continueDrag, { capture: true });
   window.addEventListener('click', suppressClickUnlessTap, { capture: true });
