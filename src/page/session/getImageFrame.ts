@@ -25,5 +25,5 @@ export function getImageFrame(
     maxSize.width,
     maxSize.height * aspectRatio,
   );
-  return { width, height: width / aspectRatio };
+  return { width: Math.round(width), height: Math.round(width / aspectRatio) };
 }

@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { swipeScreen } from '../support/renderWatchApp';
 import { submitText } from '../support/typeOnKeyboard';
 import {
   advanceTime,
-  openSheet,
   pressButton,
   pressControl,
-  pressSheetButton,
   queryButton,
+} from '../support/watchActions';
+import {
+  openSheet,
+  pressSheetButton,
   renderBrowser,
   START_URL,
+  swipeRight,
 } from './renderBrowser';
 
 jest.useFakeTimers();
@@ -83,7 +85,7 @@ it('keeps entered text after going back', async () => {
   const { enterText } = await renderForm(NAME_FIELD);
   await enterText('Name', 'Ada');
   expect(screen.getByText('Sent')).toBeOnTheScreen();
-  await swipeScreen('right');
+  await swipeRight();
   expect(queryButton('Name, Ada')).toBeOnTheScreen();
 });
 
@@ -104,7 +106,7 @@ describe('reloading a POST', () => {
 
   it('keeps the result when the question is swiped away', async () => {
     await reloadPost();
-    await swipeScreen('right');
+    await swipeRight();
     expect(screen.getByText('Sent')).toBeOnTheScreen();
   });
 

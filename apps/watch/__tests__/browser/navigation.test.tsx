@@ -1,17 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectBookmarks } from '../../../../src/bookmarks/bookmarkSelectors';
 import { selectHistory } from '../../../../src/history/historySelectors';
-import { swipeScreen } from '../support/renderWatchApp';
 import { submitText } from '../support/typeOnKeyboard';
+import { advanceTime, pressButton, queryButton } from '../support/watchActions';
 import {
-  advanceTime,
   openSheet,
-  pressButton,
   pressLink,
   pressSheetButton,
-  queryButton,
   renderBrowser,
   START_URL,
+  swipeRight,
 } from './renderBrowser';
 
 jest.useFakeTimers();
@@ -76,7 +74,7 @@ describe('sheet', () => {
   it('closes on a right swipe, and stays on the page', async () => {
     await renderBrowser({ pages });
     await openSheet();
-    await swipeScreen('right');
+    await swipeRight();
     expect(screen.getByText('Page A')).toBeOnTheScreen();
   });
 });
@@ -85,7 +83,7 @@ describe('bookmarks', () => {
   it('saves the title and URL of the page opened after going back', async () => {
     const { readStoredState } = await renderBrowser({ pages });
     await pressLink('To C');
-    await swipeScreen('right');
+    await swipeRight();
     await pressLink('To B');
     await pressSheetButton('Add bookmark');
     expect(selectBookmarks(await readStoredState())).toMatchObject([

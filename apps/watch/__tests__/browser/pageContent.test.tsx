@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { swipeScreen } from '../support/renderWatchApp';
+import { advanceTime, pressButton, queryButton } from '../support/watchActions';
 import {
-  advanceTime,
   openSheet,
-  pressButton,
   pressLink,
   pressSheetButton,
-  queryButton,
   renderBrowser,
+  swipeRight,
 } from './renderBrowser';
 
 jest.useFakeTimers();
@@ -95,7 +93,7 @@ describe('sections', () => {
     await renderPage(MENU_PAGE);
     await pressButton('Menu');
     await pressLink('About');
-    await swipeScreen('right');
+    await swipeRight();
     expect(queryButton('Menu')).toBeExpanded();
   });
 });
@@ -154,7 +152,7 @@ describe('reader mode', () => {
 
   it.each([
     ['the sheet', () => pressSheetButton('Full page')],
-    ['a right swipe', () => swipeScreen('right')],
+    ['a right swipe', swipeRight],
   ])(
     'toggles back through %s without a request',
     async (_name, closeReader) => {

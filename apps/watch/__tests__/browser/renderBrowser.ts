@@ -1,18 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createBookmarkRecord } from '../../../../__tests__/support/createRecords';
 import {
   createFakeHttpClient,
   type FakeHttpClient,
 } from '../../../../dev/fakes/createFakeHttpClient';
-import { selectBookmarks } from '../../../../src/bookmarks/bookmarkSelectors';
-import {
-  addBookmark,
-  toggleFavorite,
-} from '../../../../src/bookmarks/bookmarkThunks';
+import { writeBookmarks } from '../../../../src/bookmarks/bookmarkThunks';
 import type { WatchServices } from '../../../../src/services/Services';
 import type { Settings } from '../../../../src/settings/settingsSlice';
 import { updateSettings } from '../../../../src/settings/updateSettings';
 import { dismissLoginTip } from '../../../../src/store/deviceSlice';
-import { renderWatchApp } from '../support/renderWatchApp';
+import { renderWatchApp, swipeScreen } from '../support/renderWatchApp';
+import {
+  performAction,
+  pressButton,
+  pressControl,
+} from '../support/watchActions';
 
 export const START_URL = 'https://example.org/';
 
@@ -51,9 +52,13 @@ export async function renderBrowser({
     services: { http, systemKeyboard: { requestText }, ...services },
     async seedStore(store) {
       if (favoriteUrl) {
-        await store.dispatch(addBookmark({ url: favoriteUrl, title: '' }));
         await store.dispatch(
-          toggleFavorite(selectBookmarks(store.getState())[0].id),
+          writeBookmarks([
+            createBookmarkRecord('favorite', {
+              url: favoriteUrl,
+              isFavorite: true,
+            }),
+          ]),
         );
       }
       if (hasSeenLoginTip) {
@@ -76,26 +81,18 @@ export async function renderBrowser({
     ...app,
     http,
     enterText,
+    requestText,
     /** Excludes favicon requests, which carry no cookies. */
     getPageRequests: () => http.requests.filter(request => request.withCookies),
   };
 }
 
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-  await advanceTime(0);
-}
-
-export function pressButton(name: string | RegExp) {
-  return pressControl('button', name);
-}
-
 export function pressLink(name: string) {
   return pressControl('link', name);
+}
+
+export function swipeRight() {
+  return performAction(() => swipeScreen('right'));
 }
 
 export function openSheet() {
@@ -105,8 +102,4 @@ export function openSheet() {
 export async function pressSheetButton(name: string | RegExp) {
   await openSheet();
   await pressButton(name);
-}
-
-export function queryButton(name: string | RegExp) {
-  return screen.queryByRole('button', { name });
 }

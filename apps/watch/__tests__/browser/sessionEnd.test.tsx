@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { COMPLICATION_LINK } from '../../../../src/services/complicationLink';
-import { swipeScreen } from '../support/renderWatchApp';
+import { advanceTime, queryButton } from '../support/watchActions';
 import {
-  advanceTime,
   openSheet,
   pressLink,
   pressSheetButton,
-  queryButton,
   renderBrowser,
   START_URL,
+  swipeRight,
 } from './renderBrowser';
 
 jest.useFakeTimers();
@@ -23,7 +22,7 @@ type App = Awaited<ReturnType<typeof renderBrowser>>;
 
 it.each([
   ['Close', () => pressSheetButton('Close')],
-  ['a right swipe on the first page', () => swipeScreen('right')],
+  ['a right swipe on the first page', swipeRight],
   [
     'the back button on the first page',
     ({ device }: App) => act(async () => device.pressBackButton()),
