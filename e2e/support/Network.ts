@@ -7,6 +7,12 @@ import {
 } from '../../dev/server/proxyProtocol';
 import type { HttpErrorKind } from '../../src/services/HttpClient';
 
+/**
+ * Firestore loads this after a network error where a global `Image` exists,
+ * so not on a device. The device pages' content security policy blocks it.
+ */
+const FIRESTORE_PROBE_URL = '//www.google.com/images/cleardot.gif';
+
 export interface TestResponse {
   body?: string | Buffer;
   contentType?: string | null;
@@ -52,7 +58,7 @@ export class Network {
     const url = request.url();
     if (url.endsWith(PROXY_REQUEST_PATH)) {
       this.requests.push(request.postDataJSON());
-    } else if (url.startsWith('http')) {
+    } else if (url.startsWith('http') && !url.includes(FIRESTORE_PROBE_URL)) {
       this.directUrls.push(url);
     }
   }
