@@ -1,5 +1,6 @@
 import { normalizeUrl } from '../url/webUrl';
 import { BlockBuilder } from './blocks/BlockBuilder';
+import { muteBylines } from './blocks/muteBylines';
 import { tidyBlocks } from './blocks/tidyBlocks';
 import { combineListeners, readHtml, type HtmlListener } from './html/readHtml';
 import type { ParsedPage } from './pageModel';
@@ -29,6 +30,7 @@ export function parsePage(
   writer.endTextBlock();
   forms.applyLabels();
   tidyBlocks(writer);
+  muteBylines(writer.blocks, containers);
 
   const { title, baseHref } = metadata;
   const baseUrl = (baseHref && normalizeUrl(baseHref, url)) || url;

@@ -119,7 +119,7 @@ export class BlockBuilder implements HtmlListener {
       if (end > start) {
         state.containers.push({ name, attributes, start, end });
         if (isCaptionElement(name, attributes)) {
-          attachCaption(writer, start);
+          attachCaption(writer, start, name === 'figcaption');
         }
       }
     };

@@ -10,6 +10,7 @@ const MAX_CAPTION_LENGTH = 600;
 export function attachCaption(
   { blocks, discardedBlocks }: BlockWriter,
   start: number,
+  isFigureCaption: boolean,
 ): void {
   if (blocks.length - start > MAX_CAPTION_BLOCK_COUNT) {
     return;
@@ -22,6 +23,10 @@ export function attachCaption(
     return;
   }
   const image = findCaptionedImage(blocks, start, discardedBlocks);
+  if (image === null && !isFigureCaption) {
+    // Pages also give the name to a result's summary.
+    return;
+  }
   // A caption with a link stays a block of its own, since it may be a headline.
   if (image === null || captionBlocks.some(hasLink)) {
     captionBlocks.forEach(block => Object.assign(block, { kind: 'note' }));

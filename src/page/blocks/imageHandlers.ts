@@ -1,3 +1,4 @@
+import { isShareLink } from '../html/isShareLink';
 import type { Attributes } from '../html/readHtml';
 
 import type { BuildState, CloseHandler, ElementHandler } from './buildState';
@@ -20,7 +21,10 @@ function addImage(state: BuildState, attributes: Attributes): void {
     state.iconLabel = attributes.alt;
     return;
   }
-  if (state.isInNoscript && resemblesBeacon(image)) {
+  if (
+    isShareLink(writer.style.href) ||
+    (state.isInNoscript && resemblesBeacon(image))
+  ) {
     return;
   }
   writer.endTextBlock();

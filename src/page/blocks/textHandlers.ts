@@ -1,3 +1,4 @@
+import { isShareLink } from '../html/isShareLink';
 import { isWebReference } from '../html/isWebReference';
 import type { Attributes } from '../html/readHtml';
 import { selectText } from '../html/text';
@@ -45,7 +46,8 @@ function openLink(
     if (
       writer.writeCount === writeCount &&
       !isRepeated &&
-      !href.startsWith('#')
+      !href.startsWith('#') &&
+      !isShareLink(href)
     ) {
       writer.addText(
         selectText(attributes['aria-label'], attributes.title, state.iconLabel),

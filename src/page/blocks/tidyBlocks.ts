@@ -6,6 +6,8 @@ import { resemblesBeacon } from './createImageBlock';
 /** A shorter line beside a teaser's heading is its source or date, not its summary. */
 const MIN_SUMMARY_LENGTH = 80;
 
+/** Results show their date as a machine timestamp. */
+const ISO_TIME = /(?<=\d{4}-\d\d-\d\d)T[\d:.]+Z?/;
 const SEPARATOR_TEXT = /^[•·|/\u200b\ufeff]$/;
 /** Responsive pages repeat an image for each layout, with its caption in between. */
 const IMAGE_REPEAT_DISTANCE = 3;
@@ -16,6 +18,8 @@ export function tidyBlocks(writer: BlockWriter): void {
   blocks.forEach((block, index) => {
     if (block.kind === 'heading' && block.href !== undefined) {
       tidyTeaser(writer, index, block.href);
+    } else if (block.kind === 'heading' && block.level === 1) {
+      discardRepeatedHeadline(writer, index);
     } else if (block.kind === 'image') {
       tidyImage(writer, index, block);
     } else if (block.kind === 'paragraph' && isSeparator(block)) {
@@ -31,6 +35,19 @@ function isSeparator({ spans, href }: TextBlock): boolean {
     href === undefined &&
     SEPARATOR_TEXT.test(spans[0].text)
   );
+}
+
+function discardRepeatedHeadline(
+  { blocks, discardedBlocks }: BlockWriter,
+  headlineIndex: number,
+): void {
+  const nextBlock = blocks[headlineIndex + 1];
+  if (
+    nextBlock !== undefined &&
+    getBlockText(nextBlock) === getBlockText(blocks[headlineIndex])
+  ) {
+    discardedBlocks.add(nextBlock);
+  }
 }
 
 function tidyImage(
@@ -104,6 +121,9 @@ function removeLink(block: TextBlock): void {
   const isAddress = text.includes('/') && !text.trim().includes(' ');
   if (isAddress || getBlockText(block).length < MIN_SUMMARY_LENGTH) {
     block.kind = 'note';
+    block.spans.forEach(span => {
+      span.text = span.text.replace(ISO_TIME, '');
+    });
   }
   delete block.href;
   block.spans

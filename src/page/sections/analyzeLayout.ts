@@ -3,6 +3,7 @@ import { hasArticle, isNearlyEmpty } from './classifyContent';
 import { findHeadline } from './findHeadline';
 import { findMarkedSections } from './findMarkedSections';
 import {
+  extendToMenu,
   findArticleFooter,
   findArticleHeader,
   findMenus,
@@ -37,11 +38,12 @@ export function analyzeLayout(
       headlineIndex === -1 ? mainStart : Math.min(mainStart, headlineIndex),
     );
   const footer = isArticle ? findArticleFooter(outline) : null;
+  const menus = findMenus(outline);
   const sections = [
-    header,
+    header && !isArticle ? extendToMenu(outline, header, menus) : header,
     footer,
     ...markedSections,
-    ...findMenus(outline),
+    ...menus,
   ].filter(section => section !== null);
   return {
     // A page of nothing but chrome, such as a site map, stays expanded.

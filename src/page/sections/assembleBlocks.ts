@@ -1,6 +1,8 @@
 import type { BlockWriter } from '../blocks/BlockWriter';
-import type { PageBlock } from '../pageModel';
+import type { PageBlock, ParagraphBlock } from '../pageModel';
 import type { Section } from './outline';
+
+const LINK_SEPARATOR = /^[\s|·•/,›»>–-]*$/;
 
 /**
  * Builds the page's final list: leaves out discarded blocks and puts a row
@@ -38,8 +40,35 @@ export function assembleBlocks(
         });
       }
       block.sectionId = sectionId;
+      splitLinkRow(block).forEach(part => result.push(part));
+    } else {
+      result.push(block);
     }
-    result.push(block);
   });
   return result;
+}
+
+/** Gives each link of a one-line menu a block, and with it a full-width touch target. */
+function splitLinkRow(block: PageBlock): PageBlock[] {
+  if (
+    block.kind !== 'paragraph' ||
+    block.href !== undefined ||
+    !block.spans.every(
+      span => span.href !== undefined || LINK_SEPARATOR.test(span.text),
+    )
+  ) {
+    return [block];
+  }
+  const { anchorIds, marker, ...format } = block;
+  const linkBlocks: ParagraphBlock[] = [];
+  for (const span of block.spans) {
+    const lastBlock = linkBlocks.at(-1);
+    if (lastBlock !== undefined && lastBlock.href === span.href) {
+      lastBlock.spans.push(span);
+    } else if (span.href !== undefined) {
+      linkBlocks.push({ ...format, spans: [span], href: span.href });
+    }
+  }
+  const [firstBlock = block, ...otherBlocks] = linkBlocks;
+  return [{ ...firstBlock, anchorIds, marker }, ...otherBlocks];
 }

@@ -1,7 +1,8 @@
 import { getBlockText } from '../blocks/blockText';
-import { isMostlyLinks, type MarkedOutline } from './outline';
+import { isMostlyLinks, isProse, type MarkedOutline } from './outline';
 
-const MIN_ARTICLE_LENGTH = 500;
+const MIN_RUN_LENGTH = 500;
+const MIN_PROSE_RUNS_LENGTH = 450;
 const MIN_DECLARED_ARTICLE_LENGTH = 200;
 /** Shorter blocks are labels, dates and counts. */
 const MIN_SENTENCE_LENGTH = 25;
@@ -10,32 +11,57 @@ const MAX_NOTICE_LENGTH = 500;
 const PLACEHOLDER = /^$|\bloading\b|please wait|just a moment/i;
 const SCRIPT_NOTICE = /javascript|enable js\b/i;
 
+/** The text between two blocks that are mostly links. */
+interface TextRun {
+  textLength: number;
+  proseBlockCount: number;
+}
+
 /**
- * An article is a long run of sentences. A results or front page has sentences
- * too, but a link interrupts them after every summary.
+ * An article has long runs of text. A results or front page has text too, but
+ * a link interrupts it after every summary.
  */
 export function hasArticle(
-  { sizes, isChrome, containers }: MarkedOutline,
+  outline: MarkedOutline,
   isDeclaredArticle: boolean,
 ): boolean {
-  const hasOneArticleElement =
-    containers.filter(({ name }) => name === 'article').length === 1;
+  const runs = findTextRuns(outline);
+  const articleElementCount = outline.containers.filter(
+    ({ name }) => name === 'article',
+  ).length;
+  if (isDeclaredArticle) {
+    return sumTextLength(runs) >= MIN_DECLARED_ARTICLE_LENGTH;
+  }
   const minRunLength =
-    isDeclaredArticle || hasOneArticleElement
-      ? MIN_DECLARED_ARTICLE_LENGTH
-      : MIN_ARTICLE_LENGTH;
-  let runLength = 0;
-  return sizes.some((size, index) => {
-    if (isChrome[index]) {
-      return false;
+    articleElementCount === 1 ? MIN_DECLARED_ARTICLE_LENGTH : MIN_RUN_LENGTH;
+  return (
+    runs.some(run => run.textLength >= minRunLength) ||
+    sumTextLength(runs.filter(run => run.proseBlockCount > 1)) >=
+      MIN_PROSE_RUNS_LENGTH
+  );
+}
+
+function findTextRuns({ blocks, sizes, isChrome }: MarkedOutline): TextRun[] {
+  let run: TextRun = { textLength: 0, proseBlockCount: 0 };
+  const runs = [run];
+  sizes.forEach((size, index) => {
+    if (isChrome[index] || blocks[index].kind === 'note') {
+      return;
     }
-    if (isMostlyLinks(size)) {
-      runLength = 0;
-    } else if (size.textLength >= MIN_SENTENCE_LENGTH) {
-      runLength += size.textLength;
+    if (!isMostlyLinks(size)) {
+      run.textLength +=
+        size.textLength >= MIN_SENTENCE_LENGTH ? size.textLength : 0;
+      run.proseBlockCount += isProse(size) ? 1 : 0;
+    } else if (run.textLength > 0) {
+      run = { textLength: 0, proseBlockCount: 0 };
+      runs.push(run);
     }
-    return runLength >= minRunLength;
   });
+  return runs;
+}
+
+function sumTextLength(runs: TextRun[]): number {
+  return runs.reduce((sum, run) => sum + run.textLength, 0);
 }
 
 /** Whether the content is absent, a loading message or a request to enable scripts. */

@@ -1,6 +1,6 @@
 import type { Container } from '../blocks/buildState';
 import { findNameWord } from '../html/classNames';
-import type { SectionRole } from '../pageModel';
+import type { PageBlock, SectionRole } from '../pageModel';
 
 const ROLES_BY_ELEMENT = new Map<string, SectionRole>([
   ['nav', 'navigation'],
@@ -40,7 +40,9 @@ const ROLES_BY_NAME_WORD = new Map<string, SectionRole>([
   ),
 ]);
 
-const PAGINATION = /paginat|pager|paging/i;
+const PAGINATION_NAME = /paginat|pager|paging/i;
+const NEXT_PAGE_TEXT = /^(?:2|next(?: page)?\W{0,3})$/i;
+const MAX_PAGINATION_BLOCK_COUNT = 15;
 
 function createEntries(
   role: SectionRole,
@@ -71,6 +73,22 @@ export function getNamedRole({
 }
 
 /** Links to the next page are navigation, but the reader needs them in view. */
-export function isPagination({ attributes }: Container): boolean {
-  return PAGINATION.test(`${attributes.class} ${attributes['aria-label']}`);
+export function isPagination(
+  { attributes, start, end }: Container,
+  blocks: PageBlock[],
+): boolean {
+  return (
+    PAGINATION_NAME.test(`${attributes.class} ${attributes['aria-label']}`) ||
+    (end - start <= MAX_PAGINATION_BLOCK_COUNT &&
+      blocks.slice(start, end).some(isNextPageLink))
+  );
+}
+
+function isNextPageLink(block: PageBlock): boolean {
+  return (
+    'spans' in block &&
+    block.spans.some(
+      ({ href, text }) => href !== undefined && NEXT_PAGE_TEXT.test(text),
+    )
+  );
 }

@@ -8,6 +8,7 @@ import {
   isMenuText,
   isMostlyLinks,
   measureRange,
+  MIN_CONTENT_LENGTH,
   type PageOutline,
   type Section,
 } from './outline';
@@ -57,7 +58,10 @@ export function findMarkedSections(
         role,
         label: getBlockText(outline.blocks[start]) || undefined,
       });
-    } else if (!isPagination(container)) {
+    } else if (
+      role !== 'navigation' ||
+      !isPagination(container, outline.blocks)
+    ) {
       sections.push({ start, end, role });
     }
   }
@@ -130,7 +134,11 @@ function fitsRole(
         (!isInContent && container.end === outline.blocks.length)
       );
     default:
-      return true;
+      // With little else on the page, a dialog such as a challenge is the content.
+      return (
+        measureRange(outline, 0).textLength - size.textLength >=
+        MIN_CONTENT_LENGTH
+      );
   }
 }
 

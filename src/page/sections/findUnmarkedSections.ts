@@ -6,6 +6,7 @@ import {
   isMenuText,
   isProse,
   measureRange,
+  MIN_CONTENT_LENGTH,
   type MarkedOutline,
   type PageOutline,
   type Section,
@@ -13,10 +14,9 @@ import {
 
 /** Fewer links or fields before the content are no obstacle. */
 const MIN_LEADING_CONTROL_COUNT = 3;
-/** With less text after it, a form or a list of links is itself the content. */
-const MIN_CONTENT_LENGTH = 300;
 const MAX_BLOCK_COUNT_BEFORE_HEADLINE = 2;
 const MIN_MENU_LINK_COUNT = 5;
+const MAX_SLOGAN_LENGTH = 200;
 const LEGAL_NOTICE = /©|\bcopyright\b|all rights reserved/i;
 
 /** Everything before an article's headline, unless the article itself seems to be there. */
@@ -140,6 +140,30 @@ export function findMenus(outline: MarkedOutline): Section[] {
     start = end + 1;
   }
   return menus;
+}
+
+/** Extends `header` over a date or a slogan to the first of `menus` that follows it. */
+export function extendToMenu(
+  outline: PageOutline,
+  header: Section,
+  menus: Section[],
+): Section {
+  const menu = menus.find(({ start }) => start > header.end);
+  if (
+    menu === undefined ||
+    measureRange(outline, header.end, menu.start).textLength > MAX_SLOGAN_LENGTH
+  ) {
+    return header;
+  }
+  const isOnlyText = outline.blocks
+    .slice(header.end, menu.start)
+    .every(
+      block =>
+        block.kind === 'paragraph' &&
+        block.href === undefined &&
+        block.marker === undefined,
+    );
+  return isOnlyText ? { ...header, end: menu.end } : header;
 }
 
 function createLeadingSection(outline: PageOutline, end: number): Section {

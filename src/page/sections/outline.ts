@@ -25,6 +25,8 @@ export interface Section extends BlockRange {
   label?: string;
 }
 
+/** With less text around it, a form, a dialog or a list of links is itself the content. */
+export const MIN_CONTENT_LENGTH = 300;
 const MIN_PROSE_LENGTH = 80;
 const MIN_HEADLINE_LENGTH = 25;
 
