@@ -43,7 +43,10 @@ export async function seedAccount({
         batch.set(doc(collection, record.id), createDocumentData(record));
       }
     }
-    await batch.commit();
+    // Committing an empty batch breaks the SDK's write stream.
+    if (bookmarks.length + history.length > 0) {
+      await batch.commit();
+    }
   } finally {
     await deleteApp(auth.app);
   }

@@ -17,11 +17,12 @@ import {
   DELETION_MARKER_ID,
   getCollection,
   isDeletionMarker,
-  MAX_BATCH_SIZE,
 } from '../sync/remoteFormat';
 import { updateProgress } from '../sync/syncSlice';
 
 const WRITE_TIMEOUT_MS = 30_000;
+/** Small enough to commit within the timeout on a slow link. */
+export const PAGE_SIZE = 100;
 
 /** Resolves to false when the records' owner is no longer signed in to Firebase. */
 export function deleteRemoteAccount(
@@ -56,18 +57,15 @@ export function deleteRemoteAccount(
 }
 
 async function deleteRecords(collection: CollectionReference): Promise<void> {
-  let pageSize: number;
-  do {
-    const page = await getDocsFromServer(
-      query(collection, limit(MAX_BATCH_SIZE)),
-    );
+  const page = await getDocsFromServer(query(collection, limit(PAGE_SIZE)));
+  const records = page.docs.filter(document => !isDeletionMarker(document));
+  // Committing an empty batch breaks the SDK's write stream.
+  if (records.length > 0) {
     const batch = writeBatch(collection.firestore);
-    page.docs
-      .filter(document => !isDeletionMarker(document))
-      .forEach(document => batch.delete(document.ref));
+    records.forEach(({ ref }) => batch.delete(ref));
     await waitForWrite(batch.commit());
-    pageSize = page.size;
-  } while (pageSize === MAX_BATCH_SIZE);
+    await deleteRecords(collection);
+  }
 }
 
 /** Without a connection, a Firestore write stays pending indefinitely. */

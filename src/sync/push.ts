@@ -5,12 +5,13 @@ import type { Versioned } from '../store/versioning';
 import type { Connection } from './Connection';
 import { getRetryDelay } from './getRetryDelay';
 import { pushChanges } from './pushChanges';
-import { MAX_BATCH_SIZE } from './remoteFormat';
 import {
   selectQueue,
   selectUnsentChangeCount,
   type QueuedChange,
 } from './syncSelectors';
+
+const MAX_BATCH_SIZE = 500;
 
 /** Pushes the queue whenever it has changes and the pull is complete. */
 export function startPushing(connection: Connection): void {

@@ -9,8 +9,6 @@ import {
 import type { TableName } from '../store/storageFormat';
 import type { Versioned } from '../store/versioning';
 
-export const MAX_BATCH_SIZE = 500;
-
 /** While this document of `settings` exists, the rules reject the account's writes. */
 export const DELETION_MARKER_ID = 'accountDeletion';
 
