@@ -36,9 +36,8 @@ export function ActionSheet({
   onCloseBrowser,
   onDismiss,
 }: ActionSheetProps): ReactElement {
-  const { diameter, closeHeight } = useScreenShape().isCompact
-    ? COMPACT_SIZES
-    : REGULAR_SIZES;
+  const { isCompact, isRound } = useScreenShape();
+  const { diameter, closeHeight } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   const paddingTop = useAddressBarHeight();
   const { url, shownPage, isReaderOpen } = browser;
   const isBookmarked = useAppSelector(state =>
@@ -96,7 +95,7 @@ export function ActionSheet({
               {...getButtonProps(browser.goForward)}
             />
           </View>
-          <View style={styles.row}>
+          <View style={[styles.row, isRound && styles.roundLowerRow]}>
             {shownPage?.hasArticle && (
               <RoundButton
                 icon="text-box-outline"
@@ -132,6 +131,8 @@ const styles = StyleSheet.create({
   sheet: { backgroundColor: watchColors.background },
   // Above the Close button, whose touch target extends under the last labels.
   rows: { flexGrow: 1, justifyContent: 'space-evenly', zIndex: 1 },
+  // Wraps enlarged labels before they reach the curve.
+  roundLowerRow: { paddingHorizontal: 14 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -19,6 +19,7 @@ const PASSWORD_MASK = '••••••••';
 const CHOICE_ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
   radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
+  option: { checked: 'check', unchecked: 'blank' },
 } as const;
 
 interface FieldRowProps {
@@ -128,7 +129,7 @@ function ValueRow({
 }
 
 interface ChoiceRowProps {
-  kind: 'checkbox' | 'radio';
+  kind: keyof typeof CHOICE_ICONS;
   label: string;
   isChecked: boolean;
   onPress(): void;
@@ -144,7 +145,8 @@ export function ChoiceRow({
   const { styles: pageStyles } = usePageContext();
   return (
     <PageCard
-      role={kind}
+      role={kind === 'checkbox' ? 'checkbox' : 'radio'}
+      style={kind === 'option' && styles.option}
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
@@ -162,6 +164,7 @@ export function ChoiceRow({
 const styles = StyleSheet.create({
   input: { borderWidth: 1, borderColor: watchColors.functionKey },
   inputLabel: { color: watchColors.secondaryText },
+  option: { backgroundColor: watchColors.accentContainer },
   text: { flex: 1 },
   submit: { marginHorizontal: -CARD_OUTSET, marginVertical: 3 },
 });

@@ -48,7 +48,7 @@ export function PageItemView({
       const { selectedIndex } = getEditedField(field, pageState.formEdits);
       return (
         <ChoiceRow
-          kind="radio"
+          kind="option"
           label={field.options[optionIndex].label}
           isChecked={optionIndex === selectedIndex}
           onPress={() => form.chooseOption(field, optionIndex)}

@@ -7,8 +7,10 @@ import { watchColors } from '../../../../../../src/styles/colors';
 import { radii, spacing } from '../../../../../../src/styles/sizes';
 import { DEFAULT_SEARCH_PROVIDER } from '../../../../../../src/url/searchProviders';
 import { getDisplayHost } from '../../../../../../src/url/webUrl';
+import { useScreenShape } from '../../../hooks/useScreenShape';
 import { textStyles } from '../../../styles/textStyles';
 import { PillButton } from '../../PillButton';
+import { useAddressBarHeight } from '../useAddressBarHeight';
 import { usePageContext } from './PageContext';
 
 /** `requestedUrl` still holds the query when a provider redirects to its own notice. */
@@ -18,12 +20,12 @@ export function JavaScriptNotice({
   requestedUrl: string;
 }): ReactElement {
   const { page, openLink } = usePageContext();
+  // Centres the notice on the screen.
+  const minHeight = useScreenShape().height - 2 * useAddressBarHeight();
   const searchUrl =
     getFallbackSearchUrl(page.url) ?? getFallbackSearchUrl(requestedUrl);
   return (
-    <View
-      style={[styles.notice, searchUrl === null && styles.noticeWithoutAction]}
-    >
+    <View style={[styles.notice, { minHeight }]}>
       <Icon name="script-text-outline" size={24} color={watchColors.accent} />
       <Text role="heading" style={textStyles.title}>
         {strings.browser.needsJavaScript}
@@ -68,11 +70,12 @@ export function PageFooter(): ReactElement {
 const styles = StyleSheet.create({
   notice: {
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  noticeWithoutAction: { paddingTop: spacing.xl },
+
   footer: { gap: spacing.xs, paddingTop: spacing.xs },
   warning: {
     padding: spacing.sm,

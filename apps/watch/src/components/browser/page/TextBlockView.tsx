@@ -12,11 +12,9 @@ const LIST_INDENT = 15;
 /** Deeper lists indent no further, which leaves room for their text. */
 const MAX_INDENT_LEVEL = 3;
 
-export const TextBlockView = memo(function TextBlockView({
-  block,
-}: {
-  block: TextBlock;
-}): ReactElement {
+export const TextBlockView = memo(TextBlockRow);
+
+function TextBlockRow({ block }: { block: TextBlock }): ReactElement {
   const { openLink, styles: pageStyles } = usePageContext();
   const { href, isRightToLeft } = block;
 
@@ -67,7 +65,7 @@ export const TextBlockView = memo(function TextBlockView({
       <BlockText block={block} />
     </View>
   );
-});
+}
 
 function BlockText({ block }: { block: TextBlock }): ReactElement {
   const { styles: pageStyles } = usePageContext();
