@@ -43,10 +43,7 @@ export async function seedAccount({
         batch.set(doc(collection, record.id), createDocumentData(record));
       }
     }
-    // Committing an empty batch breaks the SDK's write stream.
-    if (bookmarks.length + history.length > 0) {
-      await batch.commit();
-    }
+    await batch.commit();
   } finally {
     await deleteApp(auth.app);
   }

@@ -1,7 +1,6 @@
 import { EmailAuthProvider, reauthenticateWithCredential } from 'firebase/auth';
 import {
   doc,
-  enableNetwork,
   getDocsFromServer,
   limit,
   query,
@@ -18,6 +17,7 @@ import {
   getCollection,
   isDeletionMarker,
 } from '../sync/remoteFormat';
+import { restartNetwork } from '../sync/restartNetwork';
 import { updateProgress } from '../sync/syncSlice';
 
 const WRITE_TIMEOUT_MS = 30_000;
@@ -42,7 +42,7 @@ export function deleteRemoteAccount(
 
     const account = { firestore, uid: user.uid };
     const marker = doc(getCollection(account, 'settings'), DELETION_MARKER_ID);
-    await enableNetwork(firestore);
+    await restartNetwork(firestore);
     await waitForWrite(
       setDoc(marker, { deleted: true, serverUpdatedAt: serverTimestamp() }),
     );
@@ -59,7 +59,6 @@ export function deleteRemoteAccount(
 async function deleteRecords(collection: CollectionReference): Promise<void> {
   const page = await getDocsFromServer(query(collection, limit(PAGE_SIZE)));
   const records = page.docs.filter(document => !isDeletionMarker(document));
-  // Committing an empty batch breaks the SDK's write stream.
   if (records.length > 0) {
     const batch = writeBatch(collection.firestore);
     records.forEach(({ ref }) => batch.delete(ref));

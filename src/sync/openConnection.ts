@@ -1,13 +1,10 @@
 import type { Auth } from 'firebase/auth';
-import {
-  disableNetwork,
-  enableNetwork,
-  waitForPendingWrites,
-} from 'firebase/firestore';
+import { disableNetwork, waitForPendingWrites } from 'firebase/firestore';
 import type { Connectivity } from '../services/Services';
 import type { Connection } from './Connection';
 import { listenToChanges, needsFullPull, pullAllRecords } from './pull';
 import { startPushing } from './push';
+import { restartNetwork } from './restartNetwork';
 import { updateProgress } from './syncSlice';
 
 /** Pulls, then listens and pushes until the connection's signal is aborted. */
@@ -37,13 +34,9 @@ export async function openConnection(
     return;
   }
 
-  // The toggle resets the SDK's own backoff. Writes left from an earlier
-  // connection must settle, because they hide the server's versions.
-  await Promise.all([
-    disableNetwork(firestore),
-    enableNetwork(firestore),
-    waitForPendingWrites(firestore),
-  ]);
+  await restartNetwork(firestore);
+  // Writes left from an earlier connection would hide the server's versions.
+  await waitForPendingWrites(firestore);
   if (!signal.aborted && needsFullPull(store.getState())) {
     await pullAllRecords(connection);
   }
