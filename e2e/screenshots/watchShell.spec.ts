@@ -115,6 +115,7 @@ test('failed write', async ({ openWatch, captureScreenshot }) => {
   await watch.tapButton('Settings');
   await watch.setStorageFailure('write');
   await watch.tap(watch.page.getByRole('switch', { name: 'Save history' }));
+  await scrollList(watch, -SCROLL_TO_END_DISTANCE);
   await captureScreenshot(watch, 'write-failed-toast');
   await expect(watch.getButton('Retry')).toBeHidden();
   await captureScreenshot(watch, 'write-failed-settings');

@@ -44,6 +44,17 @@ describe('start-up', () => {
     expect(queryButton('Search or address')).toBeOnTheScreen();
   });
 
+  it('exits from the recovery screen on a right swipe', async () => {
+    const storage = createMemoryStorage();
+    jest
+      .spyOn(storage, 'getAllKeys')
+      .mockRejectedValue(new Error('Database locked'));
+    const { device } = await renderWatchApp({ services: { storage } });
+    await swipeScreen('right');
+    await advanceTime(0);
+    expect(device.countEvents('appExited')).toBe(1);
+  });
+
   it('asks for an update when the data has a newer format', async () => {
     const storage = createMemoryStorage();
     storage.values.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION + 1));

@@ -14,7 +14,7 @@ export const watch = {
   unsupportedProviders: 'May not work',
   unsupportedProvidersMessage:
     "These need JavaScript, which this watch can't run.",
-  keyboardDetails: { system: "The watch's own", custom: 'Porthole QWERTY' },
+  keyboardDetails: { system: "The watch's own", custom: "Porthole's own" },
   opensHome: 'Opens Porthole',
   noFavorite: 'None yet',
   textSample: 'Aa',
