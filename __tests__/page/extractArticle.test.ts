@@ -127,3 +127,9 @@ it('keeps the order of deeply nested text', () => {
     BODY_TEXTS,
   );
 });
+
+it('falls back to the visible text when Readability finds none', () => {
+  expect(getTexts(extractArticle(`<nav>${BODY}`, PAGE_URL))).toEqual(
+    BODY_TEXTS,
+  );
+});

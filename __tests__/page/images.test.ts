@@ -114,3 +114,25 @@ describe('captions', () => {
     expect(blocks[1]).toMatchObject({ kind: 'note', href: '/a' });
   });
 });
+
+it('keeps a flat picture that is all of a link', () => {
+  expect(
+    getImages(
+      parse('<a href="/a"><img src="a.gif" width="75" height="15"></a>'),
+    ),
+  ).toMatchObject([{ href: '/a' }]);
+});
+
+it('keeps only the description of an SVG image', () => {
+  expect(
+    getImages(parse('<img src="a.svg" alt="A chart of the tides">')),
+  ).toMatchObject([{ source: '', caption: 'A chart of the tides' }]);
+});
+
+it('shows a formula image as its source text', () => {
+  expect(
+    getTexts(
+      parse('Let <img class="math" alt="{\\displaystyle x=1}" src="a.svg">.'),
+    ),
+  ).toEqual(['Let x=1.']);
+});

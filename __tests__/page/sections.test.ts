@@ -200,3 +200,13 @@ it('keeps a challenge in view when the page has little else', () => {
   );
   expect(describeVisibleBlocks(page)).toContain('[field]');
 });
+
+it('collapses a menu of pictures', () => {
+  const menu = ['a', 'b', 'c']
+    .map(name => `<a href="/${name}"><img src="${name}.gif"></a>`)
+    .join('');
+  expect(describeVisibleBlocks(parse(menu + BODY))).toEqual([
+    '[navigation]',
+    ...BODY_TEXTS,
+  ]);
+});

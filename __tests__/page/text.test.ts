@@ -1,5 +1,5 @@
 import { MAX_BLOCK_LENGTH } from '../../src/page/blocks/splitLongText';
-import { getHrefs, getTexts, parse } from './pageFixtures';
+import { getHrefs, getTexts, PAGE_URL, parse } from './pageFixtures';
 
 describe('running text', () => {
   it.each([
@@ -222,4 +222,10 @@ it('drops the icon of a share link', () => {
       '<a href="https://twitter.com/intent/tweet" title="Post"><img src="t.png"></a>',
     ).blocks,
   ).toEqual([]);
+});
+
+it("removes a headline's link to its own page", () => {
+  expect(getHrefs(parse(`<h1><a href="${PAGE_URL}">Tides</a></h1>`))).toEqual(
+    [],
+  );
 });

@@ -1,7 +1,6 @@
 import { Readability } from '@mozilla/readability';
 import { BlockBuilder } from './blocks/BlockBuilder';
 import { tidyBlocks } from './blocks/tidyBlocks';
-
 import { selectText } from './html/text';
 import type { PageBlock, ParsedPage } from './pageModel';
 import { parsePage } from './parsePage';
@@ -34,35 +33,36 @@ export function extractArticle(html: string, url: string): ParsedPage | null {
     keepClasses: true,
     serializer: (node: ReaderNode) => node,
   }).parse();
-  if (!article?.content) {
-    return null;
-  }
   const title = selectText(
     page.headline ?? '',
-    article.title ?? '',
+    article?.title ?? '',
     page.title,
   );
-  const blocks = trimArticle(
-    buildBlocks(article.content, documentBuilder, page.isRightToLeft),
-    title,
-  );
-  if (!blocks.some(block => 'spans' in block)) {
-    return null;
-  }
+  const extractedBlocks = article?.content
+    ? trimArticle(buildBlocks(article.content, documentBuilder, page), title)
+    : [];
+  // Readability finds nothing when, for example, the text lies in an unclosed `<nav>`.
+  const blocks = extractedBlocks.some(block => 'spans' in block)
+    ? extractedBlocks
+    : trimArticle(page.blocks.filter(isVisibleContent), title);
   return {
     ...page,
     title,
     blocks: addLeadImage(blocks, page),
-    byline: selectText(article.byline ?? '').replace(/^by /i, '') || null,
+    byline: selectText(article?.byline ?? '').replace(/^by /i, '') || null,
     forms: [],
     refresh: null,
   };
 }
 
+function isVisibleContent({ kind, sectionId }: PageBlock): boolean {
+  return sectionId === undefined && kind !== 'section' && kind !== 'field';
+}
+
 function buildBlocks(
   content: ReaderNode,
   documentBuilder: DocumentBuilder,
-  isRightToLeft: boolean,
+  { url, isRightToLeft }: ParsedPage,
 ): PageBlock[] {
   const blockBuilder = new BlockBuilder();
   const { writer } = blockBuilder.state;
@@ -82,6 +82,6 @@ function buildBlocks(
   }
 
   visit(content);
-  tidyBlocks(writer);
+  tidyBlocks(writer, url);
   return assembleBlocks(writer, []);
 }

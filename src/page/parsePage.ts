@@ -29,7 +29,7 @@ export function parsePage(
   const { writer, forms, metadata, containers } = builder.state;
   writer.endTextBlock();
   forms.applyLabels();
-  tidyBlocks(writer);
+  tidyBlocks(writer, url);
   muteBylines(writer.blocks, containers);
 
   const { title, baseHref } = metadata;

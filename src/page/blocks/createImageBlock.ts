@@ -14,6 +14,9 @@ const LAZY_SOURCE_ATTRIBUTES = [
 ];
 /** An image this small in either dimension is an icon, a spacer or a tracking pixel. */
 const MAX_ICON_SIZE = 48;
+const MIN_BUTTON_HEIGHT = 10;
+/** Shorter alternative text names a symbol, such as "Arrow". */
+const MIN_DESCRIPTION_LENGTH = 12;
 /** A shorter data URL is a placeholder. */
 const MIN_DATA_URL_LENGTH = 1000;
 const RASTER_DATA_URL = /^data:image\/(?:png|jpeg|gif|webp)[;,]/i;
@@ -35,10 +38,11 @@ export function getSourceSet(attributes: Attributes): string | undefined {
   return sourceSet && !sourceSet.startsWith('data:') ? sourceSet : undefined;
 }
 
-/** Returns null for an image that is decoration or has no drawable source. */
+/** Returns null for decoration. An image that cannot be drawn keeps only its description. */
 export function createImageBlock(
   attributes: Attributes,
   pictureSourceSet: string | undefined,
+  href: string | undefined,
 ): ImageBlock | null {
   const lazySource = getLazySource(attributes);
   let width = parseSize(attributes.width);
@@ -50,13 +54,27 @@ export function createImageBlock(
   const styleSize = attributes.style
     ? parseSize(STYLE_SIZE.exec(attributes.style)?.[1])
     : undefined;
-  if (isIconSize(width) || isIconSize(height) || isIconSize(styleSize)) {
+  const caption = selectText(attributes.alt);
+  // Older sites draw their menus as flat pictures of text, which nothing else can replace.
+  const isButton =
+    href !== undefined &&
+    caption === '' &&
+    (width ?? 0) > MAX_ICON_SIZE &&
+    (height ?? 0) >= MIN_BUTTON_HEIGHT;
+  const isIcon =
+    isIconSize(width) ||
+    isIconSize(height) ||
+    isIconSize(styleSize) ||
+    attributes.class?.includes('avatar');
+  if (isIcon && !isButton) {
     return null;
   }
   const source = (lazySource ?? attributes.src ?? '').trim();
   const sourceSet = pictureSourceSet ?? getSourceSet(attributes);
   const hasSource = isDrawableSource(source);
-  if (!hasSource && sourceSet === undefined) {
+  const hasDescription =
+    href === undefined && caption.length >= MIN_DESCRIPTION_LENGTH;
+  if (!hasSource && sourceSet === undefined && !hasDescription) {
     return null;
   }
   return {
@@ -65,8 +83,9 @@ export function createImageBlock(
     sourceSet,
     width,
     height,
-    caption: selectText(attributes.alt),
+    caption,
     isCaptionVisible: false,
+    href,
   };
 }
 
@@ -76,10 +95,8 @@ export function resemblesBeacon({
   sourceSet,
   caption,
   width,
-  href,
 }: ImageBlock): boolean {
-  const isDescribed =
-    caption !== '' || (sourceSet ?? width ?? href) !== undefined;
+  const isDescribed = caption !== '' || (sourceSet ?? width) !== undefined;
   return (
     !isDescribed && !isInlineImageUrl(source) && !PHOTO_EXTENSION.test(source)
   );

@@ -8,15 +8,25 @@ import {
   resemblesBeacon,
 } from './createImageBlock';
 
+/** Emoji and formulas stand inside a sentence, and their alternative text says the same. */
+const TEXT_IMAGE_CLASS = /emoji|smiley|\b(?:math|latex)\b/;
+const TEX_WRAPPER = /^\{\\(?:display|text)style (.*)\}$/;
 const DRAWABLE_TYPE = /^image\/(?:png|jpe?g|gif|webp)$/i;
 
 function addImage(state: BuildState, attributes: Attributes): void {
   const { writer } = state;
-  if (attributes.class?.includes('emoji')) {
-    writer.addText(attributes.alt ?? '');
+  if (
+    attributes.class !== undefined &&
+    TEXT_IMAGE_CLASS.test(attributes.class)
+  ) {
+    writer.addText((attributes.alt ?? '').replace(TEX_WRAPPER, '$1'));
     return;
   }
-  const image = createImageBlock(attributes, state.pictureSourceSet);
+  const image = createImageBlock(
+    attributes,
+    state.pictureSourceSet,
+    writer.style.href,
+  );
   if (image === null) {
     state.iconLabel = attributes.alt;
     return;
@@ -37,7 +47,7 @@ function addImage(state: BuildState, attributes: Attributes): void {
     // The previous image is the lazy-loading twin of this one.
     writer.discardedBlocks.add(previousBlock);
   }
-  image.href = writer.style.href;
+
   writer.addBlock(image);
 }
 

@@ -13,10 +13,13 @@ const SEPARATOR_TEXT = /^[•·|/\u200b\ufeff]$/;
 const IMAGE_REPEAT_DISTANCE = 3;
 
 /** Removes repetition that only a style sheet or a large screen makes bearable. */
-export function tidyBlocks(writer: BlockWriter): void {
+export function tidyBlocks(writer: BlockWriter, pageUrl: string): void {
   const { blocks, discardedBlocks } = writer;
   blocks.forEach((block, index) => {
-    if (block.kind === 'heading' && block.href !== undefined) {
+    if (block.kind === 'heading' && block.href === pageUrl) {
+      // Blogs link a post's headline to the post itself.
+      removeLink(block);
+    } else if (block.kind === 'heading' && block.href !== undefined) {
       tidyTeaser(writer, index, block.href);
     } else if (block.kind === 'heading' && block.level === 1) {
       discardRepeatedHeadline(writer, index);
@@ -61,8 +64,7 @@ function tidyImage(
       block =>
         block.kind === 'image' &&
         !discardedBlocks.has(block) &&
-        block.source === image.source &&
-        block.sourceSet === image.sourceSet,
+        getImageKey(block) === getImageKey(image),
     );
   const nextBlock = blocks[index + 1];
   const isTrailingBeacon =
@@ -80,6 +82,10 @@ function tidyImage(
   }
 }
 
+function getImageKey({ source, sourceSet, caption }: ImageBlock): string {
+  return source || sourceSet || caption;
+}
+
 /** Leaves a result or teaser one touch target, its heading, so that its summary reads as text. */
 function tidyTeaser(
   { blocks, discardedBlocks }: BlockWriter,
@@ -94,9 +100,9 @@ function tidyTeaser(
       discardedBlocks.add(block);
     }
     laterText = text;
-    removeLink(block);
+    convertToSummary(block);
   }
-  findSameLinkBlocks(blocks, headingIndex, 1, href).forEach(removeLink);
+  findSameLinkBlocks(blocks, headingIndex, 1, href).forEach(convertToSummary);
 }
 
 /** The paragraphs that link to `href`, going from `headingIndex` in the direction of `step`. */
@@ -116,8 +122,8 @@ function findSameLinkBlocks(
   }
 }
 
-function removeLink(block: TextBlock): void {
-  const [{ href, text }] = block.spans;
+function convertToSummary(block: TextBlock): void {
+  const [{ text }] = block.spans;
   const isAddress = text.includes('/') && !text.trim().includes(' ');
   if (isAddress || getBlockText(block).length < MIN_SUMMARY_LENGTH) {
     block.kind = 'note';
@@ -125,6 +131,11 @@ function removeLink(block: TextBlock): void {
       span.text = span.text.replace(ISO_TIME, '');
     });
   }
+  removeLink(block);
+}
+
+function removeLink(block: TextBlock): void {
+  const [{ href }] = block.spans;
   delete block.href;
   block.spans
     .filter(span => span.href === href)

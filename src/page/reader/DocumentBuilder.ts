@@ -180,7 +180,8 @@ export class DocumentBuilder implements HtmlListener {
     if (text !== '' && !isIndentation) {
       this.parent.appendChild(new ReaderText(text));
     }
-    if (isAtLineEnd && !(this.isAtLineStart && isIndentation)) {
+    const isLineEmpty = this.isAtLineStart && isIndentation;
+    if (isAtLineEnd && !isLineEmpty) {
       // Keeps the lines of a byline apart in its `textContent`.
       this.parent.appendChild(new ReaderText(' '));
     }

@@ -3,7 +3,7 @@ import type { ReaderElement } from './ReaderElement';
 
 /** Class and id words of page parts that are never an article's text, however long they are. */
 const SECTION_WORDS = new Set(
-  `comment commentlist comments consent cookie cookies disqus footer outbrain popular recirc
+  `comment commentlist comments consent cookie cookies disqus footer infobox navbox outbrain popular recirc
    recommended related respond taboola trending`.split(/\s+/),
 );
 

@@ -1,6 +1,7 @@
 import { appendCaption } from '../blocks/attachCaption';
 import { getBlockText, measureBlock } from '../blocks/blockText';
 import { resemblesBeacon } from '../blocks/createImageBlock';
+
 import type { PageBlock } from '../pageModel';
 import { isProse } from '../sections/outline';
 
@@ -89,7 +90,7 @@ function isClutter(block: PageBlock, title: string): boolean {
   const isNotice =
     textLength <= MAX_NOTICE_LENGTH &&
     (SITE_NOTICE.test(text) || (linkLength > 0 && CROSS_REFERENCE.test(text)));
-  return isPointer || isNotice || text === title;
+  return isPointer || isNotice || text.replaceAll('\n', ' ') === title;
 }
 
 /** Removes the dates, author lines and button labels before the first full paragraph. */

@@ -54,25 +54,23 @@ export function findPageHeader(
     firstBlock.kind === 'heading' && firstBlock.href !== undefined;
   let end = contentIndex;
   while (end > mainStart && !isChrome[end - 1]) {
-    const { kind } = blocks[end - 1];
+    const block = blocks[end - 1];
     const isPartOfContent = isTeaser
-      ? kind === 'note' || kind === 'image'
-      : kind !== 'field' && !isMenuText(sizes[end - 1]);
+      ? block.kind === 'note' || block.kind === 'image'
+      : !isControl(block) && !isMenuText(sizes[end - 1]);
     if (!isPartOfContent) {
       break;
     }
     end--;
   }
   const leadingSize = measureRange(outline, 0, end);
-  const fieldCount = blocks
-    .slice(0, end)
-    .filter(block => block.kind === 'field').length;
+  const controlCount =
+    leadingSize.linkCount + blocks.slice(0, end).filter(isControl).length;
   const contentLength = measureRange(outline, end).textLength;
   const isBeforeContent =
     end === mainStart ||
     contentLength >= Math.max(MIN_CONTENT_LENGTH, leadingSize.textLength / 2);
-  return isBeforeContent &&
-    leadingSize.linkCount + fieldCount >= MIN_LEADING_CONTROL_COUNT
+  return isBeforeContent && controlCount >= MIN_LEADING_CONTROL_COUNT
     ? createLeadingSection(outline, end)
     : null;
 }
@@ -194,6 +192,13 @@ function isContent(
     default:
       return isProse(size) || isHeadlineLink(size) || isStructuredText(block);
   }
+}
+
+function isControl(block: PageBlock): boolean {
+  return (
+    block.kind === 'field' ||
+    (block.kind === 'image' && block.href !== undefined)
+  );
 }
 
 function isStructuredText(block: PageBlock): boolean {
