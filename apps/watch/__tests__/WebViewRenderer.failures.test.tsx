@@ -9,6 +9,7 @@ import {
   openWebViewBrowser,
   pressButton,
   SECOND_URL,
+  startSecondLoad,
 } from './support/openWebViewBrowser';
 import { swipeScreen } from './support/renderWatchApp';
 
@@ -17,12 +18,6 @@ const ERROR_CONNECT = -6;
 
 // A gesture's callback runs in a microtask.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
-
-async function startSecondLoad() {
-  const app = await openFirstPage();
-  await app.view.tapLink(SECOND_URL);
-  return app;
-}
 
 describe('network errors', () => {
   it.each([
@@ -77,28 +72,6 @@ describe('network errors', () => {
       url: SECOND_URL,
       isNew: false,
     });
-  });
-
-  it('leaves the error page on a right swipe', async () => {
-    const { view } = await startSecondLoad();
-    await view.failLoad(ERROR_CONNECT);
-
-    await swipeScreen('right');
-    await view.commitDocument();
-
-    expectShownPage('first.example');
-    expect(view.currentUrl).toBe(FIRST_URL);
-  });
-
-  it('returns forward to the page after going back fails', async () => {
-    const { view } = await startSecondLoad();
-    await view.finishLoad();
-    await swipeScreen('right');
-    await view.failLoad(ERROR_CONNECT);
-
-    await swipeScreen('right');
-
-    expect(view.pendingNavigation.url).toBe(SECOND_URL);
   });
 });
 
@@ -166,6 +139,16 @@ describe('timeout', () => {
 
     await view.redirect(SECOND_URL);
     await advanceTime(LOAD_TIMEOUT_MS / 2);
+
+    expect(screen.getByText('Page took too long.')).toBeOnTheScreen();
+  });
+
+  it('applies to a link that directly follows replaceState', async () => {
+    const { view } = await openFirstPage();
+    await view.replaceState(`${FIRST_URL}?clicked`);
+    await view.tapLink(SECOND_URL);
+
+    await advanceTime(LOAD_TIMEOUT_MS);
 
     expect(screen.getByText('Page took too long.')).toBeOnTheScreen();
   });

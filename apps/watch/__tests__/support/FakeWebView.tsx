@@ -33,6 +33,13 @@ export class FakeWebView {
     return isAllowed;
   }
 
+  /** The library allows a navigation that the app does not answer in 250 ms. */
+  async tapLinkWhileAppIsBusy(url) {
+    this.startNewEntry(url);
+    await this.askPermission(url);
+    await this.emitProgress(0.1);
+  }
+
   async redirect(url) {
     await this.askPermission(url);
     this.pendingNavigation.url = url;

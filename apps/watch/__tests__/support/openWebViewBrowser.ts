@@ -42,12 +42,19 @@ export async function openFirstPage(details = {}) {
   return app;
 }
 
+/** Also taps a link to `SECOND_URL`, which is left loading. */
+export async function startSecondLoad() {
+  const app = await openFirstPage();
+  await app.view.tapLink(SECOND_URL);
+  return app;
+}
+
 export async function pressButton(name: string | RegExp) {
   const button = await findButton(name);
   await act(async () => fireEvent.press(button));
 }
 
-export async function pressSheetAction(name: string) {
+export async function pressSheetAction(name: string | RegExp) {
   await pressButton(/page actions/);
   await pressButton(name);
 }

@@ -61,7 +61,7 @@ export class WebViewNavigator {
     }
     this.setLoad({ ...createLoad(load.action, load.url), status: 'abandoned' });
     this.view.stopLoading();
-    if (this.pageUrl !== null && (load.hasLeftPage || !this.hasPageInView)) {
+    if (this.pageUrl !== null && this.isPageReplaced(load)) {
       this.sendCommand(INVERSE_ACTIONS[load.action], this.pageUrl);
     }
   }
@@ -84,7 +84,7 @@ export class WebViewNavigator {
     if (url === null) {
       return false;
     }
-    if (this.load?.status === 'pending') {
+    if (this.load?.status === 'pending' && this.load.isStartReported) {
       // A redirect continues the load, so it does not restart the timeout.
       this.setLoad({ ...this.load, url, detailsToken: null });
     } else {
@@ -148,9 +148,11 @@ export class WebViewNavigator {
   }
 
   handleError(kind: LoadFailureKind, failingUrl: string): void {
-    const url = normalizeUrl(failingUrl) ?? this.load?.url ?? this.pageUrl;
+    // Another scheme fails here if `handleRequest` took over 250 ms to refuse it.
+    const webUrl = normalizeUrl(failingUrl);
+    const url = webUrl ?? this.load?.url ?? this.pageUrl;
     if (url !== null) {
-      const action = url === this.pageUrl ? 'reload' : 'loadUrl';
+      const action = webUrl === this.pageUrl ? 'reload' : 'loadUrl';
       const load = this.getActiveLoad() ?? createLoad(action, url);
       this.setLoad({ ...load, url, status: 'failed', detailsToken: null });
       this.events.onLoadFail({ kind, url });
@@ -184,13 +186,22 @@ export class WebViewNavigator {
     return this.load?.status === 'abandoned' ? null : this.load;
   }
 
+  /** Whether the view shows anything other than the document of `pageUrl`. */
+  private isPageReplaced(load: Load): boolean {
+    return (
+      load.hasLeftPage ||
+      !this.hasPageInView ||
+      !isSameDocumentUrl(this.viewUrl, this.pageUrl)
+    );
+  }
+
   private setLoad(load: Load | null): void {
     this.cancelIdleTimer();
     this.load = load;
   }
 
   private startLoad(load: Load): void {
-    this.setLoad(load);
+    this.setLoad({ ...load, isStartReported: true });
     this.events.onLoadStart(load.url);
   }
 
@@ -232,8 +243,9 @@ export class WebViewNavigator {
       const page = { url, title: viewState.title, iconUrls: [] };
       this.commitPage({ ...page, hasArticle: false }, viewState);
     } else {
-      // A download or an empty response, which leaves the page in the view.
-      this.setLoad({ ...load, status: 'abandoned' });
+      // A download or an empty response, which does not change the view.
+      const status = this.isPageReplaced(load) ? 'failed' : 'abandoned';
+      this.setLoad({ ...load, status });
       this.events.onLoadFail({ kind: 'unsupportedContent', url });
     }
   }

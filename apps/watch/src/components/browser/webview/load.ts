@@ -17,6 +17,8 @@ export interface Load {
   /** The latest URL of the redirect chain. */
   url: string;
   status: 'pending' | 'failed' | 'abandoned';
+  /** False for a form POST or the History API, which the view does not announce. */
+  isStartReported: boolean;
   /** Whether the view shows this load's document or its error page. */
   hasLeftPage: boolean;
   httpErrorStatus: number | null;
@@ -35,6 +37,7 @@ export function createLoad(action: LoadAction, url: string): Load {
     action,
     url,
     status: 'pending',
+    isStartReported: false,
     hasLeftPage: false,
     httpErrorStatus: null,
     detailsToken: null,
