@@ -25,6 +25,14 @@ it('is online while the state is unknown', async () => {
   expect((await startConnectivity()).isOnline()).toBe(true);
 });
 
+it('is online on a network of unknown type, which Android reports as disconnected', async () => {
+  const connectivity = await startConnectivity();
+
+  emitState('unknown', false);
+
+  expect(connectivity.isOnline()).toBe(true);
+});
+
 it('is offline without a connection', async () => {
   const connectivity = await startConnectivity();
 

@@ -9,7 +9,8 @@ export function createConnectivity(): Connectivity {
   // An unknown state counts as online, so that requests are attempted.
   let isOnline = true;
   NetInfo.addEventListener(state => {
-    const isConnected = state.isConnected ?? true;
+    // Android reports `isConnected: false` for the type "unknown".
+    const isConnected = state.type !== 'none';
     if (isConnected !== isOnline) {
       isOnline = isConnected;
       listeners.forEach(listener => listener(isConnected));
