@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Porthole preview</title>
-    <link rel="icon" href="./shell/logo.svg" />
+    <link rel="icon" href="data:," />
   </head>
   <body>
     <div id="preview"></div>

@@ -51,3 +51,10 @@ body > div[style*='safe-area-inset-top'] {
   background: currentColor;
   opacity: 0.6;
 }
+
+/* The page's default white would show at the rounded corners of the case. */
+@media (prefers-color-scheme: dark) {
+  html {
+    background: #000;
+  }
+}

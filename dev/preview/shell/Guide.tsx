@@ -26,7 +26,7 @@ export function Guide({ hasFirebase }: { hasFirebase: boolean }): ReactElement {
       {hasFirebase ? (
         <>
           <dl>
-            <dt>E-mail</dt>
+            <dt>Email</dt>
             <dd>
               <code>{TEST_LOGIN.email}</code>
             </dd>

@@ -36,11 +36,19 @@ aside {
   background: var(--panel);
 
   h1 {
+    display: flex;
+    align-items: center;
+    gap: 12px;
     margin: 0;
-    padding-left: 52px;
-    background: url('./logo.svg') left / 40px no-repeat;
     font-size: 26px;
-    line-height: 40px;
+
+    &::before {
+      content: '';
+      width: 40px;
+      height: 40px;
+      border-radius: 10px;
+      background: url('../../../ios/AppIcon.svg') center / cover;
+    }
   }
 
   h2 {
