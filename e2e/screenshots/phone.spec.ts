@@ -144,10 +144,16 @@ test('settings', async ({ openPhone, captureScreenshot }) => {
   await openSection(phone, 'Settings');
   await captureScreenshot(phone, 'phone-settings');
   await phone.tap(phone.page.getByRole('radio', { name: 'Top favourite' }));
+  await phone.tap(phone.page.getByRole('radio', { name: 'Largest' }));
+  await captureScreenshot(phone, 'phone-settings-pages');
   await scrollToEnd(phone);
   await captureScreenshot(phone, 'phone-settings-end');
   await phone.tapButton(/^Search with/);
   await captureScreenshot(phone, 'phone-providers');
+  await phone
+    .getText('Need JavaScript')
+    .evaluate(title => title.scrollIntoView());
+  await captureScreenshot(phone, 'phone-providers-javascript');
   await phone.tapButton('Back');
   await phone.tapButton('Privacy');
   await captureScreenshot(phone, 'phone-privacy');
@@ -194,4 +200,21 @@ test('storage failures', async ({ openPhone, captureScreenshot }) => {
   await phone.tapButton('Retry');
   await phone.tapButton('Add to favourites: Morning news');
   await captureScreenshot(phone, 'phone-write-failed');
+});
+
+test('start-up', async ({ openPhone, captureScreenshot }) => {
+  const loadingPhone = await openPhone({
+    preparePage: page =>
+      page.addInitScript(() => {
+        // Storage reads never complete.
+        Object.assign(IDBObjectStore.prototype, {
+          get: () => new Promise(() => {}),
+        });
+      }),
+  });
+  await captureScreenshot(loadingPhone, 'phone-loading');
+  const outdatedPhone = await openPhone({
+    storageEntries: { formatVersion: '999' },
+  });
+  await captureScreenshot(outdatedPhone, 'phone-recovery-newer-format');
 });

@@ -33,6 +33,13 @@ test('signed out', async ({ openPhone, captureScreenshot }) => {
   await captureScreenshot(phone, 'phone-sign-in-error');
   await phone.tapButton('Forgot password?');
   await captureScreenshot(phone, 'phone-reset-password');
+  await phone.page.route('**/accounts:sendOobCode*', route =>
+    route.fulfill({ json: {} }),
+  );
+  await phone.setFlightMode(false);
+  await phone.tapButton('Send reset link');
+  await phone.getButton('Back to sign in').waitFor();
+  await captureScreenshot(phone, 'phone-reset-password-sent');
 });
 
 test('without Firebase settings', async ({ openPhone, captureScreenshot }) => {

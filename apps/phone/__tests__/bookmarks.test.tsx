@@ -116,6 +116,27 @@ describe('screen-reader actions', () => {
   });
 });
 
+describe('drag', () => {
+  it.each([
+    ['stays within its group', State.END, [TIDES, RECIPES, NEWS]],
+    ['changes nothing when canceled', State.CANCELLED, [TIDES, NEWS, RECIPES]],
+  ])('to the top %s', async (_name, state, expectedPages) => {
+    const { readBookmarks } = await renderBookmarks({
+      bookmarks: [{ ...TIDES, isFavorite: true }, NEWS, RECIPES],
+    });
+    const lastListIndex = 4;
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId(`drag-${lastListIndex}`), [
+        { absoluteY: 500, state: State.BEGAN },
+        { absoluteY: 0, state: State.ACTIVE },
+        { absoluteY: 0, state },
+      ]),
+    );
+    await advanceTime(100);
+    expect(await readBookmarks()).toMatchObject(expectedPages);
+  });
+});
+
 describe('deletion', () => {
   it.each([
     ['a long swipe', { translationX: -200 }, State.END, 2],

@@ -9,7 +9,8 @@ function formatBookmarkCount(count: number): string {
 /** Text that only the phone shows. */
 export const phone = {
   formatCount,
-  actionOnPage: (action: string, title: string) => `${action}: ${title}`,
+  actionOnPage: (action: string, title: string): string =>
+    `${action}: ${title}`,
   openFailed: "Couldn't open your browser.",
   deleteNotSaved: "Deleted, but the change isn't saved yet.",
   showPassword: 'Show password',
@@ -18,7 +19,7 @@ export const phone = {
   search: {
     clear: 'Clear search',
     noResultsTitle: 'No matches',
-    noResults: (query: string) =>
+    noResults: (query: string): string =>
       `Nothing matches “${query}”. Try another word.`,
   },
   bookmarks: {
@@ -33,7 +34,7 @@ export const phone = {
     moveDown: 'Move down',
     moveToTop: 'Move to top',
     moveToBottom: 'Move to bottom',
-    moved: (position: number, count: number) =>
+    moved: (position: number, count: number): string =>
       `Moved to ${formatCount(position)} of ${formatCount(count)}`,
   },
   editor: {
@@ -45,7 +46,7 @@ export const phone = {
     save: 'Save',
     open: 'Open in browser',
     titleRequired: 'Enter a title.',
-    titleTooLong: (maxLength: number) =>
+    titleTooLong: (maxLength: number): string =>
       `Only the first ${maxLength} characters are kept.`,
     addressRequired: 'Enter an address.',
     notAnAddress: 'Enter a web address, such as example.org.',
@@ -84,8 +85,8 @@ export const phone = {
       'These may not work on Wear OS watches, which show pages without running scripts.',
   },
   sync: {
-    describeStatus: (title: string) => `Sync status: ${title}`,
-    describeOffline: (count: number) =>
+    describeStatus: (title: string): string => `Sync status: ${title}`,
+    describeOffline: (count: number): string =>
       count === 0
         ? 'Offline. Changes will sync later.'
         : `Offline. ${formatCount(count)} ${count === 1 ? 'change' : 'changes'} will sync later.`,
@@ -134,8 +135,8 @@ export const phone = {
       { browser: 'Pocket', steps: 'Use the HTML file of your export' },
     ],
     importing: 'Importing…',
-    describeProgress: (percent: number) => `${percent}%`,
-    describeImported: (count: number) =>
+    describeProgress: (percent: number): string => `${percent}%`,
+    describeImported: (count: number): string =>
       count === 0
         ? 'Nothing new to add'
         : `${formatBookmarkCount(count)} added`,
@@ -183,7 +184,8 @@ export const phone = {
   },
   export: {
     title: 'Export bookmarks',
-    exported: (count: number) => `${formatBookmarkCount(count)} exported`,
+    exported: (count: number): string =>
+      `${formatBookmarkCount(count)} exported`,
     noBookmarks: 'There are no bookmarks to export.',
     failed: "Couldn't save the file. Try another place.",
   },

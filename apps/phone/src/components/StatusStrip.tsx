@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../../../src/components/shared/Icon';
 import { radii, spacing } from '../../../../src/styles/sizes';
 import { usePalette } from '../../../../src/styles/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
 
@@ -26,12 +27,12 @@ export function StatusStrip({
 }: StatusStripProps): ReactElement {
   const colors = usePalette();
   const { fill, content } = SEVERITY_COLORS[severity];
+  useAnnouncement(message);
   return (
     <View style={[styles.strip, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={20} color={colors[content]} />
       <AppText
         role="alert"
-        aria-live="polite"
         variant="label"
         color={content}
         style={styles.message}

@@ -51,7 +51,6 @@ export function Drawer({
 
   const startOffset = isOpen ? panelWidth : 0;
   const swipe = usePanGesture({
-    testID: 'drawer-swipe',
     hitSlop: {
       left: 0,
       width: isOpen ? windowWidth : EDGE_WIDTH + insets.left,

@@ -1,17 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  TextInput,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { strings } from '../../../../../src/localization/strings';
 import {
   MIN_TOUCH_SIZE,
@@ -22,6 +16,7 @@ import {
   createThemedStyles,
   usePalette,
 } from '../../../../../src/styles/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useRevealField } from './FormContent';
@@ -61,11 +56,7 @@ export function FormField<Values extends FieldValues>({
   const error = fieldState.error?.message;
   const note = error ?? hint;
 
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View ref={containerRef} collapsable={false} style={styles.field}>

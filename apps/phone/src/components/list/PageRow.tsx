@@ -17,7 +17,7 @@ export interface RowAction {
 interface PageRowProps {
   page: PageLink;
   subtitle: string;
-  /** Follows the subtitle, which is truncated first. */
+  /** Precedes the subtitle, in the accent colour. */
   badge?: string;
   onPress?(): void;
   pressHint?: string;
@@ -67,27 +67,18 @@ export function PageRow({
           >
             {page.title}
           </AppText>
-          <View style={styles.subtitleLine}>
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              numberOfLines={1}
-              ellipsizeMode="middle"
-              style={styles.subtitle}
-            >
-              {subtitle}
-            </AppText>
-            {badge && (
-              <AppText
-                variant="caption"
-                color="accent"
-                numberOfLines={1}
-                style={styles.badge}
-              >
-                {badge}
-              </AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            {badge ? (
+              <>
+                <AppText variant="caption" color="accent" style={styles.badge}>
+                  {badge}
+                </AppText>
+                {` · ${subtitle}`}
+              </>
+            ) : (
+              subtitle
             )}
-          </View>
+          </AppText>
         </View>
       </PressableArea>
       {children}
@@ -107,7 +98,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   // A right-to-left title also starts beside its icon.
   title: { textAlign: 'left' },
-  subtitleLine: { flexDirection: 'row', gap: spacing.sm },
-  subtitle: { flexShrink: 1 },
-  badge: { flexShrink: 0, maxWidth: '100%', fontWeight: '500' },
+  badge: { fontWeight: '500' },
 });

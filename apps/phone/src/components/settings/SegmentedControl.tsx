@@ -5,6 +5,9 @@ import { createThemedStyles } from '../../../../../src/styles/theme';
 import { AppText } from '../AppText';
 import { PressableArea } from '../PressableArea';
 
+/** A control with more segments takes a line of its own. */
+const MAX_INLINE_SEGMENT_COUNT = 2;
+
 interface SegmentedControlProps<Value extends string | number> {
   label: string;
   values: readonly Value[];
@@ -21,8 +24,13 @@ export function SegmentedControl<Value extends string | number>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isFullWidth = values.length > MAX_INLINE_SEGMENT_COUNT;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.control, isFullWidth && styles.fullWidthControl]}
+    >
       <View style={styles.track} />
       {values.map(value => {
         const isSelected = value === selectedValue;
@@ -34,7 +42,13 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onSelect(value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isFullWidth && styles.fullWidthThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <AppText
                 variant="caption"
                 color={isSelected ? 'onAccent' : 'text'}
@@ -60,6 +74,7 @@ const useStyles = createThemedStyles(colors =>
       marginVertical: 2,
       paddingHorizontal: spacing.xs,
     },
+    fullWidthControl: { width: '100%' },
     // Drawn shorter than the segments, which are full touch targets.
     track: {
       ...StyleSheet.absoluteFill,
@@ -79,6 +94,7 @@ const useStyles = createThemedStyles(colors =>
       paddingHorizontal: spacing.sm,
       borderRadius: radii.segment,
     },
+    fullWidthThumb: { paddingHorizontal: spacing.xs },
     selectedThumb: { backgroundColor: colors.accent },
     label: { fontWeight: '600', textAlign: 'center' },
   }),
