@@ -1,8 +1,6 @@
 import { createFakeHttpClient } from '../../dev/fakes/createFakeHttpClient';
-import {
-  BrowseSession,
-  type ShownPage,
-} from '../../src/page/session/BrowseSession';
+import { BrowseSession } from '../../src/page/session/BrowseSession';
+import type { ShownPage } from '../../src/page/session/shownPage';
 
 export function getUrl(name: string | number) {
   return `https://example.org/${name}`;

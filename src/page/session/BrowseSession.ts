@@ -6,13 +6,11 @@ import {
   type FetchedDocument,
   type PageRequest,
 } from './fetchDocument';
-import { getFragment, getSameDocumentFragment } from './fragment';
+import { getSameDocumentFragment } from './fragment';
 import type { NavigationEvents } from './navigationEvents';
 import {
   INITIAL_PAGE_STATE,
-  revealFragment,
   type PageState,
-  type PageViewState,
   type ScrollAnchor,
 } from './pageState';
 import {
@@ -24,16 +22,11 @@ import {
   type SessionEntry,
   type SessionHistory,
 } from './sessionHistory';
+import { createShownPage, type ShownPage } from './shownPage';
 
 export const MAX_REFRESH_COUNT = 5;
 /** A later refresh would interrupt reading, so the page offers it as a link. */
 export const MAX_REFRESH_DELAY_SECONDS = 10;
-
-export interface ShownPage {
-  entry: SessionEntry;
-  document: CachedDocument;
-  viewState: PageViewState;
-}
 
 interface SessionEvents extends NavigationEvents {
   onShowPage(shownPage: ShownPage): void;
@@ -124,10 +117,8 @@ export class BrowseSession {
   }
 
   getCurrentDocument(): CachedDocument | null {
-    const { currentEntry } = this.history;
-    return (
-      (currentEntry && this.cache.getDocument(currentEntry.documentId)) ?? null
-    );
+    const id = this.history.currentEntry?.documentId;
+    return id === undefined ? null : (this.cache.getDocument(id) ?? null);
   }
 
   saveScrollAnchor(
@@ -279,11 +270,7 @@ export class BrowseSession {
     this.history = this.removeEvictedPosts(history);
     this.uncommittedLoad = null;
 
-    this.events.onShowPage({
-      entry,
-      document,
-      viewState: getViewState(entry, document),
-    });
+    this.events.onShowPage(createShownPage(entry, document));
     if (isOtherDocument) {
       const { title, iconUrls, hasArticle } = document.page;
       this.events.onLoadCommit({
@@ -308,13 +295,4 @@ export class BrowseSession {
         this.cache.getDocument(documentId) !== undefined,
     );
   }
-}
-
-function getViewState(
-  { request, scrollAnchor }: SessionEntry,
-  { page, pageState }: CachedDocument,
-): PageViewState {
-  return scrollAnchor
-    ? { pageState, scrollAnchor }
-    : revealFragment(page, pageState, getFragment(request.url));
 }

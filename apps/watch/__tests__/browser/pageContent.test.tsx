@@ -40,6 +40,16 @@ describe('text', () => {
     expect(screen.getByText('word')).toHaveStyle(expectedStyle);
   });
 
+  it('shrinks a long headline', async () => {
+    await renderPage(`<h1>${'Long headline '.repeat(5)}</h1>`);
+    expect(screen.getByRole('heading')).toHaveStyle({ fontSize: 14 });
+  });
+
+  it('limits a printed address to two lines', async () => {
+    await renderPage('<p class="meta">example.org/a/long/path 2025-07-16</p>');
+    expect(screen.getByText(/a\/long\/path/)).toHaveProp('numberOfLines', 2);
+  });
+
   it('numbers an ordered list', async () => {
     await renderPage('<ol><li>One<li>Two</ol>');
     expect(screen.getByText('2.')).toBeOnTheScreen();

@@ -17,6 +17,7 @@ import { findAnchorBlock } from '../../../../../src/page/visibleBlocks';
 import { spacing } from '../../../../../src/styles/sizes';
 import { LoadingSpinner } from './LoadingSpinner';
 import { usePageContext } from './page/PageContext';
+import { getHeadingStyle } from './page/pageStyles';
 import { PageView } from './page/PageView';
 
 interface ReaderViewProps {
@@ -98,7 +99,7 @@ function ArticleHeader(): ReactElement {
   return (
     <View style={styles.header}>
       {page.title ? (
-        <Text role="heading" style={pageStyles.title}>
+        <Text role="heading" style={getHeadingStyle(1, page.title, pageStyles)}>
           {page.title}
         </Text>
       ) : null}

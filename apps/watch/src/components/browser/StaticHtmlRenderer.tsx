@@ -6,10 +6,8 @@ import {
   type ReactElement,
 } from 'react';
 import { extractArticle } from '../../../../../src/page/extractArticle';
-import {
-  BrowseSession,
-  type ShownPage,
-} from '../../../../../src/page/session/BrowseSession';
+import { BrowseSession } from '../../../../../src/page/session/BrowseSession';
+import type { ShownPage } from '../../../../../src/page/session/shownPage';
 import type { PageRequest } from '../../../../../src/page/session/fetchDocument';
 import { useWatchServices } from '../../../../../src/services/ServicesContext';
 import { JavaScriptNotice } from './page/PageNotices';

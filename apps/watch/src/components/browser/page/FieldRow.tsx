@@ -19,7 +19,7 @@ const PASSWORD_MASK = '••••••••';
 const CHOICE_ICONS = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
   radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
-  option: { checked: 'check', unchecked: 'blank' },
+  option: { checked: 'check', unchecked: 'circle-small' },
 } as const;
 
 interface FieldRowProps {

@@ -5,7 +5,6 @@ import {
   useLayoutEffect,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +25,7 @@ import { usePageContext } from './PageContext';
 import { PageItemView } from './PageItemView';
 import { PageFooter } from './PageNotices';
 import type { FormActions } from './useFormActions';
+import { useInitialScroll } from './useInitialScroll';
 
 /** Lets the last line scroll up to where a round screen is wide enough for it. */
 const ROUND_BOTTOM_PADDING_RATIO = 0.25;
@@ -61,15 +61,10 @@ export function PageList({
       ),
     [page.blocks, pageState.expandedSectionIds, form.openSelectId],
   );
-  const [initialScrollProps] = useState(
-    () =>
-      initialScrollAnchor && {
-        initialScrollIndex: findItemIndex(
-          items,
-          initialScrollAnchor.blockIndex,
-        ),
-        initialScrollIndexParams: { viewOffset: initialScrollAnchor.offset },
-      },
+  const initialScrollProps = useInitialScroll(
+    listRef,
+    items,
+    initialScrollAnchor,
   );
 
   const saveScrollAnchor = useEffectEvent(() => {

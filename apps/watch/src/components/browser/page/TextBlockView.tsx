@@ -5,12 +5,15 @@ import { watchColors } from '../../../../../../src/styles/colors';
 import { radii, spacing } from '../../../../../../src/styles/sizes';
 import { PageCard } from './PageCard';
 import { usePageContext } from './PageContext';
-import { CARD_OUTSET, type PageStyles } from './pageStyles';
+import { CARD_OUTSET, getHeadingStyle, type PageStyles } from './pageStyles';
 import { SpanText } from './SpanText';
 
 const LIST_INDENT = 15;
 /** Deeper lists indent no further, which leaves room for their text. */
 const MAX_INDENT_LEVEL = 3;
+/** A host and path, perhaps followed by a date, as printed under a search result. */
+const PRINTED_ADDRESS = /^(?:https?:\/\/)?[\w-]+(?:\.[\w-]+)+\/\S*(?: \S+)?$/;
+const ADDRESS_LINE_COUNT = 2;
 
 export const TextBlockView = memo(TextBlockRow);
 
@@ -73,6 +76,7 @@ function BlockText({ block }: { block: TextBlock }): ReactElement {
   return (
     <Text
       role={block.kind === 'heading' ? 'heading' : undefined}
+      numberOfLines={isPrintedAddress(block) ? ADDRESS_LINE_COUNT : undefined}
       android_hyphenationFrequency="normal"
       style={[
         styles.text,
@@ -91,13 +95,20 @@ function BlockText({ block }: { block: TextBlock }): ReactElement {
   );
 }
 
+function getPlainText({ spans }: TextBlock): string {
+  return spans.map(span => span.text).join('');
+}
+
+function isPrintedAddress(block: TextBlock): boolean {
+  return block.kind === 'note' && PRINTED_ADDRESS.test(getPlainText(block));
+}
+
 function getTextStyle(block: TextBlock, pageStyles: PageStyles): TextStyle {
   switch (block.kind) {
     case 'heading':
-      if (block.level > 2 || block.href !== undefined) {
-        return pageStyles.subheading;
-      }
-      return block.level === 1 ? pageStyles.title : pageStyles.heading;
+      return block.href === undefined
+        ? getHeadingStyle(block.level, getPlainText(block), pageStyles)
+        : pageStyles.subheading;
     case 'code':
     case 'note':
       return pageStyles[block.kind];
