@@ -14,6 +14,7 @@ import {
   writeHistory,
 } from '../../src/history/historyThunks';
 import { TOMBSTONE_VALUES } from '../../src/store/recordFields';
+import { mergeDocuments } from '../../src/sync/mergeDocuments';
 import {
   createBookmarkRecord,
   createHistoryRecord,
@@ -56,7 +57,13 @@ describe('tombstone', () => {
     const { phone, server } = await startAccount();
     const entries = createHistoryRecords(1000);
     phone.setOnline(false);
-    await phone.dispatch(writeHistory(entries));
+    // Stored as already synced, which spares the emulator 1,000 writes.
+    phone.dispatch(
+      mergeDocuments(
+        'history',
+        entries.map(data => ({ id: data.id, data })),
+      ),
+    );
     await phone.dispatch(recordVisit(createPage('newest')));
     expect(phone.select(selectUnprunedHistory)).toHaveLength(1001);
 
