@@ -28,6 +28,14 @@ it.each([
   },
 );
 
+it.each([
+  ['govern', 'm'],
+  ['moder', 'n'],
+  ['perfor', 'm'],
+])('uses the whole prefix %s, beyond the 4-gram', (precedingText, expected) => {
+  expect(resolveTap('n', 0.99, 0.5, precedingText)).toBe(expected);
+});
+
 it('corrects across rows', () => {
   expect(resolveTap('d', 0.4, 0.05, 'th')).toBe('e');
 });

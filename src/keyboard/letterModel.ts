@@ -6,57 +6,83 @@ import {
 } from './incrementalTask';
 import { getWordLists } from './wordLists';
 
-/**
- * A character 4-gram model: one row of weighted letter counts for each context
- * of up to `MAX_CONTEXT_LENGTH` symbols.
- */
-export type LetterModel = Float32Array;
+export interface LetterModel {
+  /** A character 4-gram model: one row of letter counts for each context of up to `MAX_CONTEXT_LENGTH` symbols. */
+  ngramCounts: Float32Array;
+  /** For each prefix, the weighted count of the words that start with it. */
+  prefixCounts: Map<string, number>;
+}
 
 const MAX_CONTEXT_LENGTH = 3;
 /** Symbols 0 to 25 are the letters a to z. */
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const LETTER_COUNT = 26;
 const DOT_SYMBOL = 26;
 const BOUNDARY_SYMBOL = 27;
 const SYMBOL_COUNT = 28;
 const CONTEXT_COUNT = 1 + SYMBOL_COUNT + SYMBOL_COUNT ** 2 + SYMBOL_COUNT ** 3;
 const CHAR_CODE_A = 'a'.charCodeAt(0);
+const NON_LETTER = /[^a-z]/;
 
 /** The lists carry no frequencies, so each list has one weight. */
 const UNCOMMON_WORD_WEIGHT = 1;
 const COMMON_WORD_WEIGHT = 4;
 const DOMAIN_WEIGHT = 6;
 /** Divided by the word's rank, following Zipf's law. */
-const TOP_WORD_WEIGHT = 2000;
+const TOP_WORD_WEIGHT = 6000;
 /** The count that the shorter context contributes for each letter seen in a context. */
-const SMOOTHING_WEIGHT = 4;
+const NGRAM_SMOOTHING_WEIGHT = 10;
+const PREFIX_SMOOTHING_WEIGHT = 4;
 
 const WORD_START_ROW_INDEXES = getRowIndexes('');
 
 export const letterModelTask = createIncrementalTask(trainLetterModel());
 
-/** The probability of each of the letters a to z after `precedingText` (Witten-Bell smoothing). */
+/**
+ * The probability of each of the letters a to z after `precedingText`. The
+ * 4-grams predict any word, and the prefixes refine that for a listed word.
+ */
 export function getLetterProbabilities(
-  model: LetterModel,
+  { ngramCounts, prefixCounts }: LetterModel,
   precedingText: string,
 ): number[] {
-  const context = precedingText.slice(-MAX_CONTEXT_LENGTH).toLowerCase();
-  let probabilities: number[] = new Array(LETTER_COUNT).fill(1 / LETTER_COUNT);
-  for (const rowIndex of getRowIndexes(context)) {
+  const lastToken = precedingText
+    .slice(precedingText.lastIndexOf(' ') + 1)
+    .toLowerCase();
+  let probabilities = LETTERS.map(() => 1 / LETTER_COUNT);
+  for (const rowIndex of getRowIndexes(lastToken.slice(-MAX_CONTEXT_LENGTH))) {
     const rowOffset = rowIndex * LETTER_COUNT;
-    const counts = model.subarray(rowOffset, rowOffset + LETTER_COUNT);
-    const totalCount = counts.reduce((sum, count) => sum + count, 0);
-    if (totalCount === 0) {
-      break;
-    }
-    const backoffCount =
-      SMOOTHING_WEIGHT * counts.filter(count => count > 0).length;
-    probabilities = probabilities.map(
-      (probability, letter) =>
-        (counts[letter] + backoffCount * probability) /
-        (totalCount + backoffCount),
+    probabilities = smoothCounts(
+      Array.from(ngramCounts.subarray(rowOffset, rowOffset + LETTER_COUNT)),
+      probabilities,
+      NGRAM_SMOOTHING_WEIGHT,
     );
   }
-  return probabilities;
+  const prefix = lastToken.split(NON_LETTER).pop();
+  return smoothCounts(
+    LETTERS.map(letter => prefixCounts.get(prefix + letter) ?? 0),
+    probabilities,
+    PREFIX_SMOOTHING_WEIGHT,
+  );
+}
+
+/** Witten-Bell smoothing of one context's letter `counts`. */
+function smoothCounts(
+  counts: number[],
+  backoffProbabilities: number[],
+  smoothingWeight: number,
+): number[] {
+  const totalCount = counts.reduce((sum, count) => sum + count, 0);
+  if (totalCount === 0) {
+    return backoffProbabilities;
+  }
+  const backoffCount =
+    smoothingWeight * counts.filter(count => count > 0).length;
+  return backoffProbabilities.map(
+    (probability, letter) =>
+      (counts[letter] + backoffCount * probability) /
+      (totalCount + backoffCount),
+  );
 }
 
 export function getSymbol(text: string, index: number): number {
@@ -68,30 +94,50 @@ export function getSymbol(text: string, index: number): number {
 }
 
 function* trainLetterModel(): Steps<LetterModel> {
-  const model = new Float32Array(CONTEXT_COUNT * LETTER_COUNT);
+  const ngramCounts = new Float32Array(CONTEXT_COUNT * LETTER_COUNT);
+  const prefixCounts = new Map<string, number>();
+  function countList(texts: string[], weight: number): Steps<void> {
+    return forEachInSteps(texts, text => {
+      countNgrams(ngramCounts, text, weight);
+      countPrefixes(prefixCounts, text, weight);
+    });
+  }
+
   const { frequentWords, commonWords, uncommonWords } = getWordLists();
+  // The 4-grams serve unlisted words, which do not resemble the frequent ones.
   yield* forEachInSteps(frequentWords, (word, index) =>
-    countLetters(model, word, TOP_WORD_WEIGHT / (index + 1)),
+    countPrefixes(prefixCounts, word, TOP_WORD_WEIGHT / (index + 1)),
   );
-  yield* forEachInSteps(commonWords, word =>
-    countLetters(model, word, COMMON_WORD_WEIGHT),
-  );
-  yield* forEachInSteps(uncommonWords, word =>
-    countLetters(model, word, UNCOMMON_WORD_WEIGHT),
-  );
-  yield* forEachInSteps(domains, domain =>
-    countLetters(model, domain, DOMAIN_WEIGHT),
-  );
-  return model;
+  yield* countList(commonWords, COMMON_WORD_WEIGHT);
+  yield* countList(uncommonWords, UNCOMMON_WORD_WEIGHT);
+  yield* countList(domains, DOMAIN_WEIGHT);
+  return { ngramCounts, prefixCounts };
 }
 
-function countLetters(model: LetterModel, text: string, weight: number): void {
+function countPrefixes(
+  prefixCounts: Map<string, number>,
+  text: string,
+  weight: number,
+): void {
+  for (const word of text.split(NON_LETTER)) {
+    for (let length = 1; length <= word.length; length++) {
+      const prefix = word.slice(0, length);
+      prefixCounts.set(prefix, (prefixCounts.get(prefix) ?? 0) + weight);
+    }
+  }
+}
+
+function countNgrams(
+  ngramCounts: Float32Array,
+  text: string,
+  weight: number,
+): void {
   const rowIndexes = WORD_START_ROW_INDEXES.slice();
   for (let index = 0; index < text.length; index++) {
     const symbol = getSymbol(text, index);
     if (symbol < LETTER_COUNT) {
       for (let length = 0; length <= MAX_CONTEXT_LENGTH; length++) {
-        model[rowIndexes[length] * LETTER_COUNT + symbol] += weight;
+        ngramCounts[rowIndexes[length] * LETTER_COUNT + symbol] += weight;
       }
     }
     appendSymbol(rowIndexes, symbol);
