@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createEmitter } from '../../dev/fakes/createEmitter';
 import { createFakeConnectivity } from '../../dev/fakes/createFakeConnectivity';
 import { createFakeHttpClient } from '../../dev/fakes/createFakeHttpClient';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
@@ -10,6 +11,7 @@ export function createTestServices(overrides = {}) {
     http: createFakeHttpClient(),
     createId: randomUUID,
     loadFirebase: null,
+    uncaughtExceptions: createEmitter<void>(),
     ...overrides,
   };
 }

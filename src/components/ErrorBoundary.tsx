@@ -1,4 +1,5 @@
 import { Component, type ComponentType, type ReactNode } from 'react';
+import type { AppServices, Unsubscribe } from '../services/Services';
 
 export interface FailureScreenProps {
   failure: 'readFailed' | 'newerFormat' | 'exception';
@@ -6,6 +7,7 @@ export interface FailureScreenProps {
 }
 
 interface ErrorBoundaryProps {
+  uncaughtExceptions: AppServices['uncaughtExceptions'];
   FailureScreen: ComponentType<FailureScreenProps>;
   children: ReactNode;
 }
@@ -14,15 +16,26 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Shows `FailureScreen` after a rendering exception. Retry remounts the children. */
+/** Shows `FailureScreen` after a rendering or uncaught exception. Retry remounts the children. */
 export class ErrorBoundary extends Component<
   ErrorBoundaryProps,
   ErrorBoundaryState
 > {
   state = { hasError: false };
+  private unsubscribe?: Unsubscribe;
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidMount(): void {
+    this.unsubscribe = this.props.uncaughtExceptions.subscribe(() =>
+      this.setState({ hasError: true }),
+    );
+  }
+
+  componentWillUnmount(): void {
+    this.unsubscribe?.();
   }
 
   render(): ReactNode {

@@ -8,13 +8,13 @@ import {
 } from 'react';
 import { Provider } from 'react-redux';
 import { useRequiredContext } from '../hooks/useRequiredContext';
-import type { Services } from '../services/Services';
+import type { AppServices } from '../services/Services';
 import { startRuntime, type Runtime } from '../startRuntime';
 import { NewerFormatError } from '../store/readState';
 import { ErrorBoundary, type FailureScreenProps } from './ErrorBoundary';
 
 interface RuntimeProviderProps {
-  services: Services;
+  services: AppServices;
   LoadingScreen: ComponentType;
   FailureScreen: ComponentType<FailureScreenProps>;
   children: ReactNode;
@@ -28,7 +28,7 @@ export function useRuntime(): Runtime {
 
 /**
  * Renders `children` once the store has loaded. The store lives above the
- * error boundary, so a rendering exception loses no data.
+ * error boundary, so an exception loses no data.
  */
 export function RuntimeProvider({
   services,
@@ -66,7 +66,12 @@ export function RuntimeProvider({
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <ErrorBoundary FailureScreen={FailureScreen}>{children}</ErrorBoundary>
+        <ErrorBoundary
+          uncaughtExceptions={services.uncaughtExceptions}
+          FailureScreen={FailureScreen}
+        >
+          {children}
+        </ErrorBoundary>
       </Provider>
     </RuntimeContext>
   );

@@ -1,8 +1,10 @@
 import { Linking } from 'react-native';
-import type { PhoneServices, Services } from '../services/Services';
+import type { AppServices, PhoneServices } from '../services/Services';
 import { createFileDialogs } from './createFileDialogs';
 
-export function createPhoneServices(sharedServices: Services): PhoneServices {
+export function createPhoneServices(
+  sharedServices: AppServices,
+): PhoneServices {
   return {
     ...sharedServices,
     files: createFileDialogs(),

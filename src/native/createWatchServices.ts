@@ -7,8 +7,8 @@ import {
 } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type {
+  AppServices,
   ComplicationContent,
-  Services,
   Unsubscribe,
   WatchServices,
 } from '../services/Services';
@@ -20,7 +20,9 @@ import NativeWatchDevice from './specs/NativeWatchDevice';
 // Emitted by the watch flavor's MainActivity.kt.
 const ROTARY_SCROLL_EVENT = 'rotaryScroll';
 
-export function createWatchServices(sharedServices: Services): WatchServices {
+export function createWatchServices(
+  sharedServices: AppServices,
+): WatchServices {
   return {
     ...sharedServices,
     isScreenRound: NativeWatchDevice.isScreenRound(),

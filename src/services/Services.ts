@@ -41,6 +41,15 @@ export interface Services {
   loadFirebase: (() => Promise<FirebaseClient>) | null;
 }
 
+/** What the apps' roots need in addition. */
+export interface AppServices extends Services {
+  /**
+   * Exceptions from event handlers and timers, which React does not catch.
+   * Without a subscriber, they end the process.
+   */
+  uncaughtExceptions: { subscribe(listener: () => void): Unsubscribe };
+}
+
 export interface ComplicationContent {
   /** The top favourite's initial. */
   initial: string;
@@ -57,7 +66,7 @@ export type WebViewComponent = ComponentType<
   WebViewProps & RefAttributes<WebView>
 >;
 
-export interface WatchServices extends Services {
+export interface WatchServices extends AppServices {
   isScreenRound: boolean;
   haptics: { playTick(): void };
   /** Null content shows the globe. */
@@ -87,7 +96,7 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
 }
 
-export interface PhoneServices extends Services {
+export interface PhoneServices extends AppServices {
   files: {
     /** Resolves to null when the user cancels. */
     pickFile(): Promise<PickedFile | null>;

@@ -58,10 +58,19 @@ it('shows the recovery screen after a rendering exception', () => {
     throw new Error('Rendering failed');
   }
   render(
-    <ErrorBoundary FailureScreen={RecoveryScreen}>
+    <ErrorBoundary
+      uncaughtExceptions={createPhoneServices().uncaughtExceptions}
+      FailureScreen={RecoveryScreen}
+    >
       <BrokenScreen />
     </ErrorBoundary>,
   );
+  expect(screen.getByText('Your saved data is safe.')).toBeOnTheScreen();
+});
+
+it('shows the recovery screen after an uncaught exception', async () => {
+  const { uncaughtExceptions } = await renderPhoneApp();
+  act(() => uncaughtExceptions.emit());
   expect(screen.getByText('Your saved data is safe.')).toBeOnTheScreen();
 });
 

@@ -77,6 +77,24 @@ describe('a rendering exception', () => {
   });
 });
 
+describe('an uncaught exception', () => {
+  it('shows the recovery screen', async () => {
+    const { uncaughtExceptions } = await renderWatchApp();
+    await performAction(uncaughtExceptions.emit);
+    expect(queryHeading('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('keeps a change that has not reached storage', async () => {
+    const { storage, uncaughtExceptions } = await renderWatchApp();
+    jest.spyOn(storage, 'setMany').mockReturnValue(new Promise(() => {}));
+    await pressButton(/^Search with/);
+    await pressControl('radio', 'Bing');
+    await performAction(uncaughtExceptions.emit);
+    await pressButton('Retry');
+    expect(queryButton('Search with Bing')).toBeOnTheScreen();
+  });
+});
+
 describe('a failed write', () => {
   async function failSettingsWrite() {
     const app = await renderWatchApp();

@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import type { Services } from '../../../src/services/Services';
+import type { AppServices } from '../../../src/services/Services';
 import { createEmulatorLoader } from '../../firebase/createEmulatorLoader';
 import { createDeviceStorage } from './createDeviceStorage';
 import {
@@ -30,7 +30,7 @@ const FONTS = [
 export async function startDevice(
   deviceName: DeviceName,
   onBackPress?: () => void,
-): Promise<Services & { http: ProxyHttpClient }> {
+): Promise<AppServices & { http: ProxyHttpClient }> {
   // react-native-web always reports a screen reader.
   AccessibilityInfo.isScreenReaderEnabled = async () =>
     parameters.hasScreenReader;
@@ -55,6 +55,14 @@ export async function startDevice(
     connectivity,
     http: createProxyHttpClient(),
     createId: () => crypto.randomUUID(),
+    uncaughtExceptions: {
+      subscribe(listener) {
+        // Chromium also sends this event, without an error, for a ResizeObserver loop.
+        const handleError = ({ error }: ErrorEvent) => error && listener();
+        window.addEventListener('error', handleError);
+        return () => window.removeEventListener('error', handleError);
+      },
+    },
     loadFirebase: parameters.hasFirebase
       ? createEmulatorLoader({
           appName: deviceName,
