@@ -121,7 +121,7 @@ describe('deleteBookmark', () => {
     const { dispatch, bookmarks, loadStoredState } =
       await createStoreWithBookmarks(['a']);
     await dispatch(deleteBookmark(bookmarks[0].id));
-    const { record } = (await loadStoredState()).bookmarks[bookmarks[0].id];
+    const { record } = (await loadStoredState()).bookmarks.get(bookmarks[0].id);
     expect(record).toMatchObject({
       deleted: true,
       url: '',

@@ -74,7 +74,7 @@ it('keeps 1,000 entries', async () => {
 it('prunes the oldest entry with an automatic write', async () => {
   const { dispatch, store } = await createStoreWithFullHistory();
   await dispatch(recordVisit(TIDES));
-  expect(store.getState().history['entry-0'].record).toMatchObject({
+  expect(store.getState().history.get('entry-0').record).toMatchObject({
     deleted: true,
     url: '',
     updatedAt: 1,

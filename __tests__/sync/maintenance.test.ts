@@ -67,7 +67,7 @@ it('merges duplicates with the previous updatedAt plus one', async () => {
 
   dispatch(runMaintenance());
 
-  expect(select(state => state.bookmarks)).toMatchObject({
+  expect(Object.fromEntries(select(state => state.bookmarks))).toMatchObject({
     a: { record: { isFavorite: true, updatedAt: 11 } },
     b: { record: { ...TOMBSTONE_VALUES, updatedAt: 21 } },
   });
@@ -97,7 +97,7 @@ describe('purgeLocalTombstones', () => {
 
     dispatch(purgeLocalTombstones());
 
-    expect(Object.keys(select(state => state.history))).toEqual(expectedIds);
+    expect([...select(state => state.history).keys()]).toEqual(expectedIds);
   });
 
   it('runs after start-up', async () => {
@@ -110,6 +110,6 @@ describe('purgeLocalTombstones', () => {
     await jest.advanceTimersByTimeAsync(MAINTENANCE_DELAY_MS);
     stop();
 
-    expect(store.getState().history).toEqual({});
+    expect(store.getState().history.size).toBe(0);
   });
 });

@@ -25,7 +25,7 @@ it.each([
 
     dispatch(mergeBookmark('a', { title: 'remote', updatedAt }));
 
-    expect(select(state => state.bookmarks.a)).toMatchObject({
+    expect(select(state => state.bookmarks.get('a'))).toMatchObject({
       record: { title },
       isQueued,
       isAcknowledged: true,
@@ -58,7 +58,7 @@ it('normalizes the URL, title and faviconKey, and drops unknown fields', async (
     }),
   );
 
-  expect(select(state => state.bookmarks.a.record)).toEqual(
+  expect(select(state => state.bookmarks.get('a').record)).toEqual(
     createBookmarkRecord('a', times),
   );
 });
@@ -75,5 +75,5 @@ it.each([
 
   dispatch(mergeBookmark(id, overrides));
 
-  expect(select(state => state.bookmarks)).toEqual({});
+  expect(select(state => state.bookmarks.size)).toBe(0);
 });

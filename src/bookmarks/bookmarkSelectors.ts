@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareIds } from '../store/createRecordSlice';
 import type { RootState } from '../store/createStore';
-import { getLiveRecords } from '../store/getLiveRecords';
+import { createRecordSorter } from '../store/createRecordSorter';
 import type { Bookmark } from './bookmarksSlice';
 
 /** Live bookmarks in display order: favourites first, each group by `sortOrder`. */
 export const selectBookmarks = createSelector(
   [(state: RootState) => state.bookmarks],
-  (table): Bookmark[] => getLiveRecords(table).sort(compareBookmarks),
+  createRecordSorter(compareBookmarks),
 );
 
 /** Live bookmarks by normalized URL. */
@@ -18,7 +18,7 @@ export const selectBookmarksByUrl = createSelector(
 );
 
 export function selectBookmark(state: RootState, id: string): Bookmark | null {
-  const record = state.bookmarks[id]?.record;
+  const record = state.bookmarks.get(id)?.record;
   return record && !record.deleted ? record : null;
 }
 

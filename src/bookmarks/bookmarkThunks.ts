@@ -7,11 +7,7 @@ import {
   type PageLink,
 } from '../store/recordFields';
 import { getUserEditTime } from '../store/versioning';
-import {
-  selectBookmark,
-  selectBookmarks,
-  selectBookmarksByUrl,
-} from './bookmarkSelectors';
+import { selectBookmark, selectBookmarks } from './bookmarkSelectors';
 import {
   bookmarksSlice,
   type Bookmark,
@@ -81,12 +77,14 @@ export function saveBookmark(
 ): AppThunk<Promise<SaveResult>> {
   return async (dispatch, getState, { persistState }) => {
     const state = getState();
-    const sameUrlBookmark = selectBookmarksByUrl(state).get(bookmark.url);
-    if (sameUrlBookmark && sameUrlBookmark.id !== bookmark.id) {
+    const sameUrlBookmark = selectBookmarks(state).find(
+      ({ id, url }) => url === bookmark.url && id !== bookmark.id,
+    );
+    if (sameUrlBookmark) {
       // After a failed write, that bookmark may exist in memory only.
       return (await persistState()) ? 'alreadySaved' : 'writeFailed';
     }
-    const updatedAt = getUserEditTime(state.bookmarks[bookmark.id]?.record);
+    const updatedAt = getUserEditTime(state.bookmarks.get(bookmark.id)?.record);
     const isStored = await dispatch(
       writeBookmarks([{ ...bookmark, updatedAt }]),
     );

@@ -1,5 +1,6 @@
 import type { Services, Unsubscribe } from '../services/Services';
 import type { AppStore } from '../store/createStore';
+import { subscribeToValues } from '../store/subscribeToValues';
 import { getHost } from '../url/webUrl';
 import {
   createFaviconStorage,
@@ -107,7 +108,11 @@ export function createFaviconCache(
     cleanupTimer = setTimeout(removeUnusedIcons, CLEANUP_DELAY_MS);
   }
 
-  const unsubscribeFromStore = subscribeToRecords(store, scheduleCleanup);
+  const unsubscribeFromStore = subscribeToValues(
+    store,
+    state => [state.bookmarks, state.history],
+    scheduleCleanup,
+  );
   const unsubscribeFromConnectivity = connectivity.subscribe(startDownloads);
   // The app may have been killed between a deletion and its cleanup.
   scheduleCleanup();
@@ -147,21 +152,4 @@ function setBounded<Value>(
     const [earliestHost] = map.keys();
     map.delete(earliestHost);
   }
-}
-
-function subscribeToRecords(
-  store: AppStore,
-  onChange: () => void,
-): Unsubscribe {
-  let previousState = store.getState();
-  return store.subscribe(() => {
-    const state = store.getState();
-    if (
-      state.bookmarks !== previousState.bookmarks ||
-      state.history !== previousState.history
-    ) {
-      onChange();
-    }
-    previousState = state;
-  });
 }

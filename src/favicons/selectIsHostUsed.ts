@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectBookmarks } from '../bookmarks/bookmarkSelectors';
+import { selectHistory } from '../history/historySelectors';
 import type { RootState } from '../store/createStore';
-import { getLiveRecords } from '../store/getLiveRecords';
 
 function collectHosts(
   records: { faviconKey: string | null }[],
@@ -8,15 +9,8 @@ function collectHosts(
   return new Set(records.map(record => record.faviconKey));
 }
 
-const selectBookmarkHosts = createSelector(
-  [(state: RootState) => state.bookmarks],
-  table => collectHosts(getLiveRecords(table)),
-);
-
-const selectHistoryHosts = createSelector(
-  [(state: RootState) => state.history],
-  table => collectHosts(getLiveRecords(table)),
-);
+const selectBookmarkHosts = createSelector([selectBookmarks], collectHosts);
+const selectHistoryHosts = createSelector([selectHistory], collectHosts);
 
 /** Whether a live bookmark or history entry shows the icon of `host`. */
 export function selectIsHostUsed(state: RootState, host: string): boolean {

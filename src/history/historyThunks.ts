@@ -73,7 +73,7 @@ export function restoreHistoryEntry(
   entry: HistoryEntry,
 ): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
-    const updatedAt = getUserEditTime(getState().history[entry.id]?.record);
+    const updatedAt = getUserEditTime(getState().history.get(entry.id)?.record);
     return dispatch(writeHistory([{ ...entry, updatedAt }]));
   };
 }
@@ -82,7 +82,9 @@ export function restoreHistoryEntry(
 export function clearHistory(): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
     const state = getState();
-    const updatedAt = getUserEditTime(state.settings[HISTORY_CLEAR_ID]?.record);
+    const updatedAt = getUserEditTime(
+      state.settings.get(HISTORY_CLEAR_ID)?.record,
+    );
     dispatch(
       settingsSlice.editRecords({
         [HISTORY_CLEAR_ID]: { clearedAt: Date.now(), updatedAt },

@@ -3,7 +3,7 @@ import { getSearchProvider, type SearchProvider } from '../url/searchProviders';
 import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from './settingsSlice';
 
 export function selectSettings(state: RootState): Settings {
-  const record = state.settings[SETTINGS_ID]?.record;
+  const record = state.settings.get(SETTINGS_ID)?.record;
   return record && 'keyboard' in record ? record : DEFAULT_SETTINGS;
 }
 

@@ -13,15 +13,15 @@ export interface StoredRecord<Value> {
   isAcknowledged: boolean;
 }
 
-/** Stored records by id. */
-export type RecordTable<Value> = Readonly<Record<string, StoredRecord<Value>>>;
+/** Stored records by id. A Map of thousands copies and iterates faster than an object. */
+export type RecordTable<Value> = ReadonlyMap<string, StoredRecord<Value>>;
 
 export interface RecordSlice<Value> {
   reducer: Reducer<RecordTable<Value>>;
   /** Local writes, by id. Each joins the push queue. */
   editRecords: ActionCreatorWithPayload<Record<string, Value>>;
   /** Replaces records together with their sync state. */
-  putRecords: ActionCreatorWithPayload<RecordTable<Value>>;
+  putRecords: ActionCreatorWithPayload<Record<string, StoredRecord<Value>>>;
   /** Drops records by id, without a tombstone. */
   dropRecords: ActionCreatorWithPayload<string[]>;
 }
@@ -32,24 +32,30 @@ export interface RecordSlice<Value> {
  */
 export function createRecordSlice<Value>(name: string): RecordSlice<Value> {
   const editRecords = createAction<Record<string, Value>>(`${name}/edit`);
-  const putRecords = createAction<RecordTable<Value>>(`${name}/put`);
+  const putRecords = createAction<Record<string, StoredRecord<Value>>>(
+    `${name}/put`,
+  );
   const dropRecords = createAction<string[]>(`${name}/drop`);
 
-  const reducer: Reducer<RecordTable<Value>> = (table = {}, action) => {
+  const reducer: Reducer<RecordTable<Value>> = (table = new Map(), action) => {
     if (editRecords.match(action)) {
-      const nextTable = { ...table };
+      const nextTable = new Map(table);
       for (const [id, record] of Object.entries(action.payload)) {
-        const isAcknowledged = table[id]?.isAcknowledged ?? false;
-        nextTable[id] = { record, isQueued: true, isAcknowledged };
+        const isAcknowledged = table.get(id)?.isAcknowledged ?? false;
+        nextTable.set(id, { record, isQueued: true, isAcknowledged });
       }
       return nextTable;
     }
     if (putRecords.match(action)) {
-      return { ...table, ...action.payload };
+      const nextTable = new Map(table);
+      for (const [id, storedRecord] of Object.entries(action.payload)) {
+        nextTable.set(id, storedRecord);
+      }
+      return nextTable;
     }
     if (dropRecords.match(action)) {
-      const nextTable = { ...table };
-      action.payload.forEach(id => delete nextTable[id]);
+      const nextTable = new Map(table);
+      action.payload.forEach(id => nextTable.delete(id));
       return nextTable;
     }
     return table;

@@ -10,8 +10,12 @@ export function dropRecordsWhere(
   isMatch: (storedRecord: StoredRecord<Versioned>, id: string) => boolean,
 ): AppThunk {
   return (dispatch, getState) => {
-    const table = selectTable(getState(), tableName);
-    const ids = Object.keys(table).filter(id => isMatch(table[id], id));
+    const ids: string[] = [];
+    selectTable(getState(), tableName).forEach((storedRecord, id) => {
+      if (isMatch(storedRecord, id)) {
+        ids.push(id);
+      }
+    });
     if (ids.length > 0) {
       dispatch(getTableActions(tableName).dropRecords(ids));
     }

@@ -49,15 +49,15 @@ async function readTable(
   storage: KeyValueStorage,
   tableName: TableName,
   allKeys: string[],
-): Promise<Record<string, unknown>> {
+): Promise<Map<string, unknown>> {
   const prefix = getRecordKey(tableName, '');
   const keys = allKeys.filter(key => key.startsWith(prefix));
   const values = await storage.getMany(keys);
-  const table: Record<string, unknown> = {};
+  const table = new Map<string, unknown>();
   for (const key of keys) {
     const storedRecord = parseStoredJson(values[key], TABLE_SCHEMAS[tableName]);
     if (storedRecord !== undefined) {
-      table[key.slice(prefix.length)] = storedRecord;
+      table.set(key.slice(prefix.length), storedRecord);
     }
   }
   return table;

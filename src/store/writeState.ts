@@ -46,16 +46,16 @@ async function writeDifferences(
     if (table === storedTable) {
       continue;
     }
-    for (const id of Object.keys(table)) {
-      if (table[id] !== storedTable[id]) {
-        changedEntries[getRecordKey(name, id)] = JSON.stringify(table[id]);
+    table.forEach((storedRecord, id) => {
+      if (storedRecord !== storedTable.get(id)) {
+        changedEntries[getRecordKey(name, id)] = JSON.stringify(storedRecord);
       }
-    }
-    for (const id of Object.keys(storedTable)) {
-      if (table[id] === undefined) {
+    });
+    storedTable.forEach((_storedRecord, id) => {
+      if (!table.has(id)) {
         removedKeys.push(getRecordKey(name, id));
       }
-    }
+    });
   }
   for (const name of VALUE_NAMES) {
     if (state[name] !== storedState[name]) {

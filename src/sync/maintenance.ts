@@ -59,7 +59,7 @@ function applyHistoryClear(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const { ownerUid, appliedClearVersion } = state.syncProgress;
-    const clear = state.settings[HISTORY_CLEAR_ID]?.record;
+    const clear = state.settings.get(HISTORY_CLEAR_ID)?.record;
     if (
       ownerUid === null ||
       !(clear && 'clearedAt' in clear) ||

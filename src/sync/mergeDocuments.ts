@@ -20,7 +20,7 @@ export function mergeDocuments(
     const table = selectTable(getState(), tableName);
     const changes: Record<string, StoredRecord<Versioned>> = {};
     for (const { id, data } of documents) {
-      const local = Object.hasOwn(table, id) ? table[id] : undefined;
+      const local = table.get(id);
       // The echo of this device's own write needs no parsing.
       const remote =
         local && hasSameFields(local.record, data)

@@ -52,7 +52,7 @@ function adoptAccountSettings(documents: RemoteDocument[]): AppThunk {
     }
 
     // A Clear all from before the sign-in does not cover this device's visits.
-    const historyClear = getState().settings[HISTORY_CLEAR_ID];
+    const historyClear = getState().settings.get(HISTORY_CLEAR_ID);
     if (historyClear && !historyClear.isQueued) {
       const appliedClearVersion = historyClear.record.updatedAt;
       dispatch(updateProgress({ appliedClearVersion }));

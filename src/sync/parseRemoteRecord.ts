@@ -22,7 +22,7 @@ export function parseRemoteRecord(
   const schema =
     tableName === 'bookmarks' ? bookmarkRecordSchema : historyRecordSchema;
   const record = schema.safeParse(data).data;
-  // Tables are plain objects, where an id such as `constructor` is taken.
+  // Actions carry records in plain objects, where an id such as `__proto__` is taken.
   if (record?.id !== id || id in Object.prototype) {
     return null;
   }

@@ -88,8 +88,8 @@ function filterQueued(
   changes: QueuedChange[],
 ): QueuedChange[] {
   const table = selectTable(store.getState(), tableName);
-  return changes.filter(
-    ({ id, record }) =>
-      !signal.aborted && table[id]?.isQueued && table[id].record === record,
-  );
+  return changes.filter(({ id, record }) => {
+    const current = table.get(id);
+    return !signal.aborted && current?.isQueued && current.record === record;
+  });
 }

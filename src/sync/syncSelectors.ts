@@ -36,10 +36,15 @@ export function selectLastSyncAt(state: RootState): number | null {
 
 /** Memoized per table, so an edit rescans only its own. */
 const getQueuedChanges = weakMapMemoize(
-  (table: RecordTable<Versioned>): QueuedChange[] =>
-    Object.keys(table)
-      .filter(id => table[id].isQueued)
-      .map(id => ({ id, record: table[id].record })),
+  (table: RecordTable<Versioned>): QueuedChange[] => {
+    const changes: QueuedChange[] = [];
+    table.forEach(({ record, isQueued }, id) => {
+      if (isQueued) {
+        changes.push({ id, record });
+      }
+    });
+    return changes;
+  },
 );
 
 export function selectQueue(

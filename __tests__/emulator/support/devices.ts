@@ -109,9 +109,10 @@ export function waitForStatus(device, status) {
 export function getRecords(device) {
   return Object.fromEntries(
     TABLE_NAMES.flatMap(name =>
-      Object.entries(device.select(state => state[name])).map(
-        ([id, { record }]) => [`${name}/${id}`, record],
-      ),
+      [...device.select(state => state[name])].map(([id, { record }]) => [
+        `${name}/${id}`,
+        record,
+      ]),
     ),
   );
 }
