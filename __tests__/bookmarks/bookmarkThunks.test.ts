@@ -36,6 +36,7 @@ describe('addBookmark', () => {
     ['line breaks', ' Tide\n  times ', 'Tide times'],
     ['121 emoji', '🌊'.repeat(121), '🌊'.repeat(120)],
     ['a lone surrogate', 'a\ud83d', 'a\ufffd'],
+    ['decomposed accents', 'e\u0301'.repeat(120), 'é'.repeat(120)],
   ])('normalizes %s', async (_description, title, expectedTitle) => {
     const { dispatch, loadStoredState } = await createTestStore();
     await dispatch(addBookmark({ url: 'https://www.example.org/', title }));

@@ -61,7 +61,7 @@ export function createPageFields(page: PageLink): PageFields | null {
 }
 
 function normalizeTitle(title: string): string {
-  const text = title.replace(/\s+/g, ' ').trim().toWellFormed();
+  const text = title.replace(/\s+/g, ' ').trim().toWellFormed().normalize();
   if (text.length <= MAX_TITLE_LENGTH) {
     return text;
   }
