@@ -133,3 +133,45 @@ it('falls back to the visible text when Readability finds none', () => {
     BODY_TEXTS,
   );
 });
+
+it.each([
+  'We started the newsletter in a shed.',
+  'Subscribe to the channel before you publish.',
+  'Copyright law was the reason.',
+  'The picture was licensed by Getty Images',
+])('keeps the sentence "%s"', sentence => {
+  expect(
+    getTexts(extract(`${FIRST_HALF}<p>${sentence}</p>${SECOND_HALF}`)),
+  ).toContain(sentence);
+});
+
+it.each([
+  [
+    'an opening line with a year',
+    `<p>The timetable for 2026</p>${BODY}`,
+    'The timetable for 2026',
+  ],
+  [
+    'an opening list item with a time',
+    `<ul><li>Depart at 10:30</ul>${BODY}`,
+    'Depart at 10:30',
+  ],
+  ['a short closing line', `${BODY}<p>Fat: 4 g</p>`, 'Fat: 4 g'],
+  [
+    'a linked ingredient',
+    `${BODY}<ul><li>Two large eggs<li>One cup of rolled oats<li><a href="/b">Butter</a></ul>`,
+    'Butter',
+  ],
+  [
+    'a heading whose id names a widget',
+    `${FIRST_HALF}<h2 id="sharing">Sharing</h2>${SECOND_HALF}`,
+    'Sharing',
+  ],
+  [
+    'a chapter whose id names a widget',
+    `${BODY}<section id="writing-comments"><h2>Writing comments</h2>${createParagraphs('Syntax')}</section>`,
+    createProse('Syntax'),
+  ],
+])('keeps %s', (_, html, expectedText) => {
+  expect(getTexts(extract(html))).toContain(expectedText);
+});

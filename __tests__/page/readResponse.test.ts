@@ -44,7 +44,8 @@ describe('decodeHtml', () => {
       'text/html; charset=none',
       'é',
     ],
-    ['a replacement for an invalid byte', '\xff', null, '\ufffd'],
+    ['a replacement for an invalid byte', '\xc3\xa9\xff', null, '\ufffd'],
+    ['windows-1252 for undeclared single-byte text', 'caf\xe9', null, 'é'],
     [
       'a meta charset after a long head',
       `<script>${' '.repeat(2000)}</script><meta charset="koi8-r">\xc1`,

@@ -19,6 +19,10 @@ it.each([
   ],
   [createBingLink(TARGET_URL), TARGET_URL],
   [
+    `https://r.search.yahoo.com/_ylt=a/RV=2/RU=${encodeURIComponent(TARGET_URL)}/RK=2/RS=b`,
+    TARGET_URL,
+  ],
+  [
     `https://www.google.com/url?q=${encodeURIComponent(TARGET_URL)}`,
     TARGET_URL,
   ],

@@ -1,3 +1,4 @@
+import { getColumnWidths } from '../../src/page/tableLayout';
 import { getTexts, parse } from './pageFixtures';
 
 function getLabels(html) {
@@ -6,9 +7,62 @@ function getLabels(html) {
     .map(cell => cell.label);
 }
 
-describe('data tables', () => {
+const LONG_CELL = '<td>High water at the north pier, just after sunrise';
+
+describe('tables with a few short columns', () => {
   const TIDE_TABLE =
-    '<table><tr><th>Day<th>Height<tr><td>Mon<td>4 m<tr><td>Tue<td>5 m</table>';
+    '<table><tr><th>Day<th>Height<tr><td>Next Mon<td>4 m<tr><td>Tue<td></table>';
+
+  it('gives each row one block', () => {
+    expect(getTexts(parse(TIDE_TABLE))).toEqual([
+      'Day · Height',
+      'Next Mon · 4 m',
+      'Tue',
+    ]);
+  });
+
+  it('marks the header row', () => {
+    expect(parse(TIDE_TABLE).blocks.map(row => row.isHeader)).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  });
+
+  it('recognizes a column of numbers', () => {
+    expect(parse(TIDE_TABLE).blocks[0].columns).toMatchObject([
+      { label: 'Day', isNumeric: false },
+      { label: 'Height', isNumeric: true },
+    ]);
+  });
+
+  it.each([
+    [20, [8, 6]],
+    [12, [6, 6]],
+    [9, null],
+  ])('divides a line of width %d into %j', (lineWidth, expectedWidths) => {
+    const columns = [
+      { maxCellWidth: 8, maxWordWidth: 4 },
+      { maxCellWidth: 6, maxWordWidth: 6 },
+    ];
+    expect(getColumnWidths(columns, lineWidth)).toEqual(expectedWidths);
+  });
+
+  it('does not mistake a long timetable for an article', () => {
+    const rows = '<tr><td>Harbour Road<td>Old Town Station<td>12:30'.repeat(40);
+    expect(parse(`<table>${rows}</table>`).hasArticle).toBe(false);
+  });
+
+  it('leaves each link of a directory its own touch target', () => {
+    const row = '<tr><td><a href="/a">A</a><td><a href="/b">B</a>';
+    expect(
+      parse(`<table>${row}${row}</table>`).blocks.map(block => block.href),
+    ).toEqual(['/a', '/b', '/a', '/b']);
+  });
+});
+
+describe('wider data tables', () => {
+  const TIDE_TABLE = `<table><tr><th>Day<th>Height<tr><td>Mon${LONG_CELL}<tr><td>Tue<td>5 m</table>`;
 
   it('labels each cell with its column header', () => {
     expect(getLabels(TIDE_TABLE)).toEqual(['Day', 'Height', 'Day', 'Height']);
@@ -18,9 +72,9 @@ describe('data tables', () => {
     expect(getTexts(parse(TIDE_TABLE))[0]).toBe('Day · Height');
   });
 
-  it('marks the start of each row of a grid without headers', () => {
+  it('marks the start of each row of a table without headers', () => {
     const { blocks } = parse(
-      '<table><tr><td>Mon<td>4 m<tr><td>Tue<td>5 m</table>',
+      `<table><tr><td>Mon${LONG_CELL}<tr><td>Tue<td>5 m</table>`,
     );
     expect(blocks.map(block => block.isFirstInRow)).toEqual([
       true,
@@ -31,7 +85,7 @@ describe('data tables', () => {
   });
 
   it.each([
-    ['an empty cell', '<tr><td>1<td><td>3', ['A', 'C']],
+    ['an empty cell', `<tr><td>1<td>${LONG_CELL}`, ['A', 'C']],
     ['a column span', '<tr><td colspan="2">1<td>3', ['A', 'C']],
     [
       'a row span',

@@ -62,7 +62,7 @@ describe('running text', () => {
     ['em', 'isItalic'],
     ['code', 'isCode'],
     ['del', 'isStruck'],
-    ['sup', 'isSmall'],
+    ['sub', 'isSmall'],
   ])('styles the text of <%s> with %s', (name, flag) => {
     expect(parse(`<${name}>a</${name}>b`).blocks[0].spans).toEqual([
       { text: 'a', [flag]: true },

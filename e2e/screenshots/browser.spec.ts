@@ -83,6 +83,26 @@ test('block kinds on an insecure, long host', async ({
   }
 });
 
+const TABLES = {
+  timetable:
+    '<h1>Buses</h1><table><tr><th>Bus<th>To<th>Due<tr><td>12<td>Harbour<td>2 min<tr><td>4<td>Old Town Station<td>6 min<tr><td>31<td>Airport<td>11 min</table>',
+  scores:
+    '<table><tr><th>Team<th>Games<th>Points<tr><td><a href="/a">Harbour</a><td>12<td>28<tr><td>Old Town<td>9<td>8<tr><td>Millside<td>12<td>19</table>',
+  stacked:
+    '<table><tr><th>Station<th>Direction<th>Status<tr><td>Northumberland<td>Southbound<td>Cancelled</table>',
+  'right-to-left':
+    '<table dir="rtl"><tr><th>المدينة<th>الحرارة<tr><td>القاهرة<td>31°<tr><td>عمان<td>27°</table>',
+};
+
+for (const [name, html] of Object.entries(TABLES)) {
+  test(`table: ${name}`, async ({ openWatch, network, captureScreenshot }) => {
+    network.servePage(/site\.example/, html);
+    const watch = await openBrowser(openWatch, 'site.example');
+    await expect(watch.page.getByTestId('page-list')).toBeVisible();
+    await captureScreenshot(watch, `browser-table-${name}`);
+  });
+}
+
 test('search results', async ({ openWatch, captureScreenshot }) => {
   const watch = await openBrowser(openWatch, 'rain boots');
   await expect(watch.page.getByRole('link').first()).toBeVisible();

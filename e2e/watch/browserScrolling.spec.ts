@@ -5,6 +5,7 @@ import {
   getLink,
   openBrowser,
   scrollUntilMounted,
+  tapSheetButton,
 } from '../support/openBrowser';
 
 const PAGE_URL = 'https://long.example/';
@@ -86,4 +87,37 @@ test('a fragment link scrolls to its anchor, and a right swipe returns', async (
     .toBeLessThan(12);
   await watch.swipe('right');
   await expect(getHeading(watch, 'Log')).toBeInViewport();
+});
+
+test('a long select opens at its selected option', async ({
+  openWatch,
+  network,
+}) => {
+  const options = Array.from(
+    { length: 5000 },
+    (_, index) => `<option${index === 4000 ? ' selected' : ''}>Port ${index}`,
+  );
+  network.servePage(
+    'https://ports.example/',
+    `<form><select name="port">${options.join('')}</select></form>`,
+  );
+  const watch = await openBrowser(openWatch, 'ports.example');
+  await watch.tapButton('Choose, Port 4000');
+  await expect(
+    watch.page.getByRole('radio', { name: 'Port 4000' }),
+  ).toBeInViewport();
+});
+
+test('reader mode reopens where it was left', async ({ openWatch }) => {
+  const watch = await openBrowser(openWatch, 'example.org');
+  const title = getHeading(watch, 'Why tides come twice a day');
+  await expect(title).toBeInViewport();
+  await tapSheetButton(watch, 'Reader mode');
+  await expect(watch.page.getByTestId('page-list')).toHaveCount(2);
+  await watch.rotateCrown(300);
+  await expect(title).not.toBeInViewport();
+  await watch.swipe('right');
+  await expect(title).toBeInViewport();
+  await tapSheetButton(watch, 'Reader mode');
+  await expect(title).not.toBeInViewport();
 });

@@ -3,7 +3,7 @@ import { BlockBuilder } from './blocks/BlockBuilder';
 import { tidyBlocks } from './blocks/tidyBlocks';
 import { selectText } from './html/text';
 import type { PageBlock, ParsedPage } from './pageModel';
-import { parsePage } from './parsePage';
+import { parseObservedPage } from './parsePage';
 import { addLeadImage } from './reader/addLeadImage';
 import { DocumentBuilder } from './reader/DocumentBuilder';
 import { prepareBody } from './reader/prepareBody';
@@ -20,8 +20,11 @@ const MIN_TEXT_LENGTH = 200;
  * and byline are not repeated in `blocks`.
  */
 export function extractArticle(html: string, url: string): ParsedPage | null {
-  const documentBuilder = new DocumentBuilder();
-  const page = parsePage(html, url, documentBuilder);
+  const { page, observer: documentBuilder } = parseObservedPage(
+    html,
+    url,
+    () => new DocumentBuilder(),
+  );
   if (!page.hasArticle) {
     return null;
   }

@@ -2,6 +2,8 @@ import type { FormField, PageForm } from './forms/formModel';
 
 /** Parsing stops at an element that is nested deeper than this. */
 export const MAX_NESTING_DEPTH = 512;
+/** The list keeps a layout record for every block, so a longer page is cut off. */
+export const MAX_BLOCK_COUNT = 30_000;
 
 /** A run of equally styled text. `\n` is a line break. */
 export interface Span {
@@ -14,6 +16,7 @@ export interface Span {
   isStruck?: boolean;
   /** Superscript, subscript and small print. */
   isSmall?: boolean;
+  isSuperscript?: boolean;
 }
 
 interface BlockBase {
@@ -46,7 +49,7 @@ export interface HeadingBlock extends TextBlockBase {
   level: number;
 }
 
-/** A data table is too wide for a watch, so each row is a stack of its cells. */
+/** A cell of a data table that is too wide for any watch. Each row is a stack of these. */
 export interface TableCellBlock extends TextBlockBase {
   kind: 'tableCell';
   /** The text of the cell's column header. */
@@ -55,6 +58,28 @@ export interface TableCellBlock extends TextBlockBase {
 }
 
 export type TextBlock = ParagraphBlock | HeadingBlock | TableCellBlock;
+
+/** Widths are estimates, as multiples of a digit's width. */
+export interface TableColumn {
+  /** The text of the column's header. */
+  label?: string;
+  maxCellWidth: number;
+  maxWordWidth: number;
+  isNumeric: boolean;
+}
+
+/** A row of a table with a few short columns, which may fit side by side. */
+export interface TableRowBlock extends BlockBase {
+  kind: 'tableRow';
+  /** The text of all cells. */
+  spans: Span[];
+  /** One entry for each of `columns`. */
+  cells: Span[][];
+  /** Shared by all rows of the table. */
+  columns: TableColumn[];
+  isHeader: boolean;
+  isRightToLeft?: boolean;
+}
 
 export interface ImageBlock extends BlockBase {
   kind: 'image';
@@ -99,7 +124,12 @@ export interface SectionBlock extends BlockBase {
 }
 
 export type PageBlock =
-  TextBlock | ImageBlock | RuleBlock | FieldBlock | SectionBlock;
+  | TextBlock
+  | TableRowBlock
+  | ImageBlock
+  | RuleBlock
+  | FieldBlock
+  | SectionBlock;
 
 export interface PageRefresh {
   /** An absolute http or https URL, other than the page's own. */
@@ -114,6 +144,8 @@ export interface ParsedPage {
   url: string;
   /** The URL that relative references resolve against. */
   baseUrl: string;
+  /** The character encoding of the response, which its forms submit in. */
+  encoding: string;
   forms: PageForm[];
   /** Absolute, in document order. */
   iconUrls: string[];
@@ -127,7 +159,7 @@ export interface ParsedPage {
   hasArticle: boolean;
   /** Whether the page has scripts and almost no content without them. */
   needsJavaScript: boolean;
-  /** Whether `blocks` ends early because of `MAX_NESTING_DEPTH`. */
+  /** Whether `blocks` ends early because of `MAX_NESTING_DEPTH` or `MAX_BLOCK_COUNT`. */
   isTruncated: boolean;
 }
 
@@ -137,6 +169,7 @@ export function createEmptyPage(url: string): ParsedPage {
     blocks: [],
     url,
     baseUrl: url,
+    encoding: 'UTF-8',
     forms: [],
     iconUrls: [],
     refresh: null,

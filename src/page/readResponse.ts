@@ -1,7 +1,12 @@
 import type { HttpResponse } from '../services/HttpClient';
 import { BlockWriter } from './blocks/BlockWriter';
-import { decodeHtml } from './decodeHtml';
-import { createEmptyPage, type PageBlock, type ParsedPage } from './pageModel';
+import { decodeDocument, decodeHtml } from './decodeHtml';
+import {
+  createEmptyPage,
+  MAX_BLOCK_COUNT,
+  type PageBlock,
+  type ParsedPage,
+} from './pageModel';
 import { parsePage } from './parsePage';
 
 export const PAGE_ACCEPT_HEADER =
@@ -37,8 +42,8 @@ function readBody({ url, contentType, bytes }: HttpResponse): ResponseContent {
   const mimeType =
     contentType?.split(';')[0].trim().toLowerCase() || sniffMimeType(bytes);
   if (HTML_TYPE.test(mimeType)) {
-    const html = decodeHtml(bytes, contentType);
-    return wrapPage(parsePage(html, url), html);
+    const { text: html, encoding } = decodeDocument(bytes, contentType);
+    return wrapPage({ ...parsePage(html, url), encoding }, html);
   }
   if (IMAGE_TYPE.test(mimeType)) {
     return wrapBlocks(
@@ -74,7 +79,19 @@ function wrapPage(page: ParsedPage, html: string | null): ResponseContent {
     page.refresh === null &&
     !page.needsJavaScript &&
     !page.isTruncated;
-  return isEmpty ? { kind: 'emptyPage' } : { kind: 'page', page, html };
+  return isEmpty
+    ? { kind: 'emptyPage' }
+    : { kind: 'page', page: limitBlockCount(page), html };
+}
+
+function limitBlockCount(page: ParsedPage): ParsedPage {
+  return page.blocks.length > MAX_BLOCK_COUNT
+    ? {
+        ...page,
+        blocks: page.blocks.slice(0, MAX_BLOCK_COUNT),
+        isTruncated: true,
+      }
+    : page;
 }
 
 /** Keeps the line breaks of `text`, and starts a block at each blank line. */

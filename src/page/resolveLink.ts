@@ -1,6 +1,7 @@
 import { fromBase64url } from '@exodus/bytes/base64.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { parseWebUrl, type WebUrl } from '../url/webUrl';
+import { getSameDocumentFragment } from './session/fragment';
 import type { ParsedPage } from './pageModel';
 
 export type LinkTarget =
@@ -10,25 +11,31 @@ export type LinkTarget =
 
 interface ProviderRedirect {
   hostPattern: RegExp;
-  path: string;
-  readTarget(parameters: WebUrl['searchParams']): string | null;
+  pathPattern: RegExp;
+  readTarget(url: WebUrl): string | null;
 }
 
 const PROVIDER_REDIRECTS: ProviderRedirect[] = [
   {
     hostPattern: /(?:^|\.)duckduckgo\.com$/,
-    path: '/l/',
-    readTarget: parameters => parameters.get('uddg'),
+    pathPattern: /^\/l\/$/,
+    readTarget: ({ searchParams }) => searchParams.get('uddg'),
   },
   {
     hostPattern: /(?:^|\.)bing\.com$/,
-    path: '/ck/a',
-    readTarget: parameters => decodeBingTarget(parameters.get('u')),
+    pathPattern: /^\/ck\/a$/,
+    readTarget: ({ searchParams }) => decodeBingTarget(searchParams.get('u')),
   },
   {
     hostPattern: /(?:^|\.)google\.com$/,
-    path: '/url',
-    readTarget: parameters => parameters.get('q') ?? parameters.get('url'),
+    pathPattern: /^\/url$/,
+    readTarget: ({ searchParams }) =>
+      searchParams.get('q') ?? searchParams.get('url'),
+  },
+  {
+    hostPattern: /^r\.search\.yahoo\.com$/,
+    pathPattern: /\/RU=/,
+    readTarget: ({ pathname }) => decodeYahooTarget(pathname),
   },
 ];
 
@@ -41,9 +48,7 @@ export function resolveLink(
   if (url === null) {
     return null;
   }
-  const [documentUrl] = url.href.split('#');
-  const isSameDocument =
-    url.href.includes('#') && documentUrl === page.url.split('#')[0];
+  const isSameDocument = getSameDocumentFragment(url.href, page.url) !== null;
   // Against a `<base>`, `#notes` would leave the page, which authors never intend.
   if (isSameDocument || href.startsWith('#')) {
     return { kind: 'fragment', fragment: url.hash.slice(1) };
@@ -54,10 +59,10 @@ export function resolveLink(
 
 function unwrapRedirect(url: WebUrl): WebUrl | null {
   const redirect = PROVIDER_REDIRECTS.find(
-    ({ hostPattern, path }) =>
-      url.pathname === path && hostPattern.test(url.hostname),
+    ({ hostPattern, pathPattern }) =>
+      pathPattern.test(url.pathname) && hostPattern.test(url.hostname),
   );
-  const target = redirect?.readTarget(url.searchParams);
+  const target = redirect?.readTarget(url);
   return target ? parseWebUrl(target, url.href) : url;
 }
 
@@ -70,6 +75,15 @@ function decodeBingTarget(parameter: string | null): string | null {
     return utf8toStringLoose(
       fromBase64url(parameter.slice(2), { padding: 'both' }),
     );
+  } catch {
+    return null;
+  }
+}
+
+/** Yahoo writes the percent-encoded target as the path segment `RU=`. */
+function decodeYahooTarget(pathname: string): string | null {
+  try {
+    return decodeURIComponent(pathname.split('/RU=')[1].split('/')[0]);
   } catch {
     return null;
   }

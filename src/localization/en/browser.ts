@@ -6,6 +6,7 @@ export const browser = {
   reload: 'Reload',
   next: 'Next',
   readerMode: 'Reader mode',
+  preparingReader: 'Finding the article…',
   fullPage: 'Full page',
   goBack: 'Go back',
   sendAgain: 'Resend',

@@ -9,6 +9,7 @@ import {
   type CloseHandler,
   type ElementHandler,
 } from './buildState';
+import { HiddenContentFinder } from './HiddenContentFinder';
 import { IMAGE_HANDLERS } from './imageHandlers';
 import { LIST_HANDLERS } from './listHandlers';
 import { METADATA_HANDLERS } from './metadataHandlers';
@@ -33,6 +34,8 @@ const VISIBLE_HANDLERS = new Map<string, ElementHandler>([
 /** Turns a document into blocks in one pass, without building a tree. */
 export class BlockBuilder implements HtmlListener {
   readonly state = createBuildState();
+  readonly hiddenContent = new HiddenContentFinder();
+  private elementIndex = -1;
   /** One entry for each open element. */
   private readonly closeHandlers: (CloseHandler | void)[] = [];
   /** The number of open elements from the outermost unrendered one inward. */
@@ -40,9 +43,18 @@ export class BlockBuilder implements HtmlListener {
 
   openElement(name: string, attributes: Attributes): void {
     const { state } = this;
+    this.elementIndex++;
     if (this.unrenderedDepth > 0 || UNRENDERED_ELEMENTS.has(name)) {
       this.unrenderedDepth++;
       state.metadata.hasScript ||= name === 'script';
+      if (
+        name === 'iframe' &&
+        !state.isHidden &&
+        !state.isInNoscript &&
+        !isHiddenElement(name, attributes)
+      ) {
+        state.metadata.inlineFrame ??= attributes;
+      }
     } else if (
       state.isHidden ||
       state.textCapture !== null ||
@@ -52,7 +64,7 @@ export class BlockBuilder implements HtmlListener {
     } else if (BLOCK_ELEMENTS.has(name)) {
       this.closeHandlers.push(this.openBlockElement(name, attributes));
     } else {
-      state.writer.isAtStartTag = true;
+      state.writer.isAfterTag = true;
       if (attributes.id !== undefined) {
         state.writer.addAnchor(attributes.id);
       }
@@ -67,7 +79,10 @@ export class BlockBuilder implements HtmlListener {
     }
     if (state.textCapture !== null) {
       state.textCapture.text += text;
-    } else if (!state.isHidden) {
+    } else if (state.isHidden) {
+      this.hiddenContent.addText(text);
+      state.iconLabel ||= text.trim();
+    } else {
       state.writer.addText(text);
     }
   }
@@ -77,6 +92,7 @@ export class BlockBuilder implements HtmlListener {
       this.unrenderedDepth--;
     } else {
       this.closeHandlers.pop()?.();
+      this.state.writer.isAfterTag = true;
     }
   }
 
@@ -84,15 +100,19 @@ export class BlockBuilder implements HtmlListener {
     name: string,
     attributes: Attributes,
   ): CloseHandler | void {
-    const { state } = this;
+    const { state, hiddenContent } = this;
     if (state.isHidden) {
+      hiddenContent.addElementName(name);
       return HIDDEN_HANDLERS.get(name)?.(state, attributes);
     }
     state.isHidden = true;
+    hiddenContent.startElement(this.elementIndex);
+    hiddenContent.addElementName(name);
     const onClose = HIDDEN_HANDLERS.get(name)?.(state, attributes);
     return () => {
       onClose?.();
       state.isHidden = false;
+      hiddenContent.endElement();
     };
   }
 

@@ -1,13 +1,12 @@
 import type { PageBlock, Span, TextBlock } from '../pageModel';
 import { MAX_BLOCK_LENGTH, splitLongText } from './splitLongText';
+import { startsNewPhrase } from './startsNewPhrase';
 
 export type SpanStyle = Omit<Span, 'text'>;
 export type BlockFormat = { listDepth?: number; isQuoted?: boolean } & (
   { kind: 'paragraph' | 'code' | 'note' } | { kind: 'heading'; level: number }
 );
 
-const PHRASE_START = /^[A-Z][a-z]/;
-const PHRASE_END = /[a-z\d.:,]/;
 const WHITESPACE_RUN = /[ \t\n\r\f]+/g;
 /** Matches when the first letter is Hebrew, Arabic or of a related script. */
 const RIGHT_TO_LEFT_START =
@@ -26,8 +25,8 @@ export class BlockWriter {
   marker: string | undefined;
   /** Grows with every text and block, so a change shows that an element had content. */
   writeCount = 0;
-  /** Whether an inline element has opened since the last text. */
-  isAtStartTag = false;
+  /** Whether an inline element has opened or closed since the last text. */
+  isAfterTag = false;
 
   private spans: Span[] = [];
   private lastStyle: SpanStyle | null = null;
@@ -102,9 +101,10 @@ export class BlockWriter {
       this.separator ||= ' ';
     }
     if (
-      this.isAtStartTag &&
+      this.isAfterTag &&
       this.separator === '' &&
-      this.startsNewPhrase(words)
+      this.lastStyle !== null &&
+      startsNewPhrase(this.spans[this.spans.length - 1], words, this.style)
     ) {
       this.separator = ' ';
     }
@@ -117,15 +117,6 @@ export class BlockWriter {
     if (text[text.length - 1] !== words[words.length - 1]) {
       this.separator = ' ';
     }
-  }
-
-  /** Without its style sheet, `<span>May 5</span><span>Updated</span>` would run together. */
-  private startsNewPhrase(words: string): boolean {
-    return (
-      this.lastStyle !== null &&
-      PHRASE_START.test(words) &&
-      PHRASE_END.test(this.spans[this.spans.length - 1].text.slice(-1))
-    );
   }
 
   private appendText(text: string): void {
@@ -152,8 +143,8 @@ export class BlockWriter {
     }
     this.lastStyle = style;
     this.separator = '';
-    this.isAtStartTag = false;
-    this.textLength += text.length;
+    this.isAfterTag = false;
+    this.textLength += separator.length + text.length;
     this.writeCount++;
   }
 

@@ -1,8 +1,13 @@
-import type { PageBlock } from '../pageModel';
+import { getLatinLength } from '../html/text';
+import type { PageBlock, Span } from '../pageModel';
 
 /** The running text of `block`, which is empty for images, fields and rules. */
 export function getBlockText(block: PageBlock): string {
-  return 'spans' in block ? block.spans.map(span => span.text).join('') : '';
+  return 'spans' in block ? getSpanText(block.spans) : '';
+}
+
+export function getSpanText(spans: readonly Span[]): string {
+  return spans.map(span => span.text).join('');
 }
 
 export function joinBlockText(blocks: readonly PageBlock[]): string {
@@ -13,6 +18,7 @@ export function hasLink(block: PageBlock): boolean {
   return 'spans' in block && block.spans.some(span => span.href !== undefined);
 }
 
+/** Lengths are those of `getLatinLength`. */
 export interface TextSize {
   textLength: number;
   /** The part of `textLength` that lies in links. */
@@ -27,9 +33,10 @@ export function measureBlock(block: PageBlock): TextSize {
   if ('spans' in block) {
     let previousHref: string | undefined;
     for (const { text, href } of block.spans) {
-      textLength += text.length;
+      const length = getLatinLength(text);
+      textLength += length;
       if (href !== undefined) {
-        linkLength += text.length;
+        linkLength += length;
         linkCount += href === previousHref ? 0 : 1;
         previousHref = href;
       }

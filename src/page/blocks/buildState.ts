@@ -1,8 +1,7 @@
 import { FormCollector } from '../forms/FormCollector';
 import type { Attributes } from '../html/readHtml';
-
 import { BlockWriter } from './BlockWriter';
-import type { Table } from './formatTable';
+import type { Table } from './tableModel';
 
 /** The blocks from index `start` up to, but not including, `end`. */
 export interface BlockRange {
@@ -21,6 +20,8 @@ export interface PageMetadata {
   baseHref?: string;
   refreshContent?: string;
   iconHrefs: string[];
+  /** The attributes of the first visible `<iframe>`. */
+  inlineFrame?: Attributes;
   isDeclaredArticle: boolean;
   hasScript: boolean;
 }
@@ -40,8 +41,7 @@ export interface BuildState {
   table: Table | null;
   /** The `srcset` of a usable `<source>` in the open `<picture>`. */
   pictureSourceSet: string | undefined;
-
-  /** The alternative text of the last icon, which names a link without text. */
+  /** The last icon's alternative text or hidden text, which names a link without text. */
   iconLabel: string | undefined;
   lastHref: string | undefined;
 }
@@ -72,7 +72,6 @@ export function createBuildState(): BuildState {
     list: null,
     table: null,
     pictureSourceSet: undefined,
-
     iconLabel: undefined,
     lastHref: undefined,
   };

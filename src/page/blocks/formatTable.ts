@@ -1,50 +1,47 @@
-import type { PageBlock, Span, TableCellBlock } from '../pageModel';
+import type { PageBlock, TableCellBlock } from '../pageModel';
 import { getBlockText, hasLink, joinBlockText } from './blockText';
 import type { BlockWriter } from './BlockWriter';
-import type { BlockRange } from './buildState';
-
-interface Cell extends BlockRange {
-  isHeader: boolean;
-  columnSpan: number;
-  rowSpan: number;
-}
-
-export interface Table {
-  rows: Cell[][];
-  /** True when the markup says so, or when the table contains another. */
-  isLayout: boolean;
-}
+import { formatGrid, isGrid } from './formatGrid';
+import {
+  isFilled,
+  isHeaderRow,
+  joinCells,
+  type Cell,
+  type Table,
+} from './tableModel';
 
 const ORDINAL = /^(?:\d{1,4}[.)]|[•·*-])$/;
-const MIN_GRID_ROW_COUNT = 2;
-const MAX_GRID_CELL_LENGTH = 80;
+const MIN_DATA_ROW_COUNT = 2;
+const MIN_DATA_ROW_SHARE = 0.75;
+const MAX_VALUE_LENGTH = 80;
 /** Cells further right get no label, which bounds the work for one row. */
 const MAX_LABELLED_COLUMN_COUNT = 100;
 
 /** Rewrites the blocks of a finished table, in which every cell is still a paragraph. */
 export function formatTable(table: Table, writer: BlockWriter): void {
   const rows = table.rows.filter(row => row.some(isFilled));
-  if (!table.isLayout && isDataTable(rows, writer.blocks)) {
-    formatDataTable(rows, writer);
-  } else {
+  if (table.isLayout || !isDataTable(rows, writer.blocks)) {
     rows.forEach(row => convertOrdinalToMarker(row, writer));
+  } else if (isGrid(rows, writer.blocks)) {
+    formatGrid(rows, writer);
+  } else {
+    formatStackedTable(rows, writer);
   }
-}
-
-function isFilled(cell: Cell): boolean {
-  return cell.end > cell.start;
 }
 
 function isDataTable(rows: Cell[][], blocks: PageBlock[]): boolean {
   if (rows.some(row => row.length > 1 && row.some(cell => cell.isHeader))) {
     return true;
   }
-  const gridRows = rows.filter(
+  const dataRows = rows.filter(
     row =>
       row.filter(isFilled).length > 1 &&
       row.every(cell => isShortValue(cell, blocks)),
   );
-  return gridRows.length >= Math.max(MIN_GRID_ROW_COUNT, rows.length * 0.75);
+  return (
+    dataRows.length >=
+    Math.max(MIN_DATA_ROW_COUNT, rows.length * MIN_DATA_ROW_SHARE)
+  );
 }
 
 function isShortValue({ start, end }: Cell, blocks: PageBlock[]): boolean {
@@ -52,7 +49,7 @@ function isShortValue({ start, end }: Cell, blocks: PageBlock[]): boolean {
     end === start ||
     (end === start + 1 &&
       blocks[start].kind === 'paragraph' &&
-      getBlockText(blocks[start]).length <= MAX_GRID_CELL_LENGTH)
+      getBlockText(blocks[start]).length <= MAX_VALUE_LENGTH)
   );
 }
 
@@ -65,13 +62,18 @@ function convertOrdinalToMarker(row: Cell[], writer: BlockWriter): void {
   const ordinalBlock = writer.blocks[firstCell.start];
   const itemBlock = writer.blocks[secondCell.start];
   const marker = getBlockText(ordinalBlock);
-  if (ORDINAL.test(marker) && !hasLink(ordinalBlock) && 'spans' in itemBlock) {
+  if (
+    ORDINAL.test(marker) &&
+    !hasLink(ordinalBlock) &&
+    itemBlock.kind !== 'tableRow' &&
+    'spans' in itemBlock
+  ) {
     itemBlock.marker = marker;
     writer.discardedBlocks.add(ordinalBlock);
   }
 }
 
-function formatDataTable(rows: Cell[][], writer: BlockWriter): void {
+function formatStackedTable(rows: Cell[][], writer: BlockWriter): void {
   let columnLabels: string[] = [];
   /** For each column, the index of the first row that no earlier cell spans. */
   const firstFreeRows: number[] = [];
@@ -91,11 +93,6 @@ function formatDataTable(rows: Cell[][], writer: BlockWriter): void {
       convertRow(row, labels, writer.blocks);
     }
   });
-}
-
-function isHeaderRow(row: Cell[]): boolean {
-  const filledCells = row.filter(isFilled);
-  return filledCells.length > 1 && filledCells.every(cell => cell.isHeader);
 }
 
 /** Returns each cell's first column, and records in `firstFreeRows` what it spans. */
@@ -149,9 +146,7 @@ function mergeHeaderRow(
   const textBlocks = blocks
     .slice(rowStart, row[row.length - 1].end)
     .filter(block => 'spans' in block);
-  const spans = textBlocks.flatMap((block, index): Span[] =>
-    index === 0 ? block.spans : [{ text: ' · ' }, ...block.spans],
-  );
+  const spans = joinCells(textBlocks.map(block => block.spans));
   const [firstBlock, ...otherBlocks] = textBlocks;
   if (firstBlock !== undefined) {
     Object.assign(firstBlock, { kind: 'note', spans, href: undefined });

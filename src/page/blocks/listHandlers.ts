@@ -54,7 +54,7 @@ function flattenCard(itemBlocks: PageBlock[]): void {
     return;
   }
   for (const block of itemBlocks) {
-    if ('spans' in block && block.listDepth === 1) {
+    if ('listDepth' in block && block.listDepth === 1) {
       delete block.listDepth;
       delete block.marker;
     }

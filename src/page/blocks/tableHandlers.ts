@@ -1,6 +1,7 @@
 import type { Attributes } from '../html/readHtml';
 import type { BuildState, CloseHandler, ElementHandler } from './buildState';
-import { formatTable, type Table } from './formatTable';
+import { formatTable } from './formatTable';
+import type { Table } from './tableModel';
 
 /** Bounds the work that one `colspan` attribute can cause. */
 const MAX_COLUMN_SPAN = 50;

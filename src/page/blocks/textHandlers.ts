@@ -63,7 +63,7 @@ function openQuotation({ writer }: BuildState): CloseHandler {
 }
 
 /** A frameset page has no content but its frames, so each becomes a link. */
-function addFrameLink(
+export function addFrameLink(
   { writer }: BuildState,
   { src, title, name }: Attributes,
 ): void {
@@ -105,7 +105,7 @@ export const TEXT_HANDLERS: Record<string, ElementHandler> = {
   rt: applySmall,
   small: applySmall,
   sub: applySmall,
-  sup: applySmall,
+  sup: createStyleHandler({ isSmall: true, isSuperscript: true }),
   h1: createFormatHandler({ kind: 'heading', level: 1 }),
   h2: createFormatHandler({ kind: 'heading', level: 2 }),
   h3: createFormatHandler({ kind: 'heading', level: 3 }),

@@ -16,8 +16,7 @@ const IMAGE_REPEAT_DISTANCE = 3;
 export function tidyBlocks(writer: BlockWriter, pageUrl: string): void {
   const { blocks, discardedBlocks } = writer;
   blocks.forEach((block, index) => {
-    if (block.kind === 'heading' && block.href === pageUrl) {
-      // Blogs link a post's headline to the post itself.
+    if (block.kind === 'heading' && isSelfLink(block, pageUrl)) {
       removeLink(block);
     } else if (block.kind === 'heading' && block.href !== undefined) {
       tidyTeaser(writer, index, block.href);
@@ -29,6 +28,13 @@ export function tidyBlocks(writer: BlockWriter, pageUrl: string): void {
       discardedBlocks.add(block);
     }
   });
+}
+
+/** Blogs link a headline to its post, and manuals link each heading to its own anchor. */
+function isSelfLink({ href, anchorIds }: TextBlock, pageUrl: string): boolean {
+  return (
+    href === pageUrl || (anchorIds?.some(id => href === `#${id}`) ?? false)
+  );
 }
 
 function isSeparator({ spans, href }: TextBlock): boolean {

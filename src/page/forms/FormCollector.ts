@@ -48,13 +48,15 @@ export class FormCollector {
     this.writer = writer;
   }
 
-  openForm({ id = '', action, method }: Attributes): void {
+  openForm(attributes: Attributes): void {
+    const { id = '', action, method } = attributes;
     this.openFormIndex = this.awaitedFormIds.delete(id)
       ? this.getFormIndex(id)
       : this.createForm(id);
     const form = this.forms[this.openFormIndex];
     form.action = action?.trim() ?? '';
     form.method = parseMethod(method);
+    form.encoding = attributes['accept-charset']?.match(/[^\s,]+/)?.[0];
     this.hasVisibleInput = false;
   }
 

@@ -1,21 +1,16 @@
-import { URLSearchParams } from 'whatwg-url-minimum';
-import type { HttpRequest } from '../../services/HttpClient';
 import { parseWebUrl } from '../../url/webUrl';
 import type { ParsedPage } from '../pageModel';
+import type { PageRequest } from '../session/fetchDocument';
+import { encodeEntries, type FormEntry } from './encodeEntries';
 import { getEditedField, getSubmittedValue } from './formEdits';
 import type { FormEdits, FormField, SubmitField } from './formModel';
-
-/** `formBody` is present for a POST. */
-export type FormSubmission = Pick<HttpRequest, 'url' | 'formBody'>;
-
-type FormEntry = [name: string, value: string];
 
 /** Returns null when the form's action is not an http or https URL. */
 export function createSubmission(
   page: ParsedPage,
   edits: FormEdits,
   submitter: SubmitField,
-): FormSubmission | null {
+): PageRequest | null {
   const form = page.forms[submitter.formIndex];
   const action = submitter.action ?? form.action;
   const url = parseWebUrl(action || page.url, page.baseUrl);
@@ -25,7 +20,7 @@ export function createSubmission(
   const entries = form.fields.flatMap(field =>
     getEntries(getEditedField(field, edits), submitter),
   );
-  const encodedEntries = new URLSearchParams(entries).toString();
+  const encodedEntries = encodeEntries(entries, form.encoding ?? page.encoding);
   if ((submitter.method ?? form.method) === 'post') {
     return { url: url.href, formBody: encodedEntries };
   }

@@ -57,6 +57,8 @@ export interface PageForm {
   /** As written in the page. Empty means the page's own URL. */
   action: string;
   method: FormMethod;
+  /** The first label of `accept-charset`, which overrides the page's encoding. */
+  encoding?: string;
   /** In document order. */
   fields: FormField[];
 }

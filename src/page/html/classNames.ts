@@ -49,3 +49,27 @@ export function isCaptionElement(
       findNameWord(attributes, CAPTION_WORDS) !== undefined)
   );
 }
+
+const COOKIE_NOTICE_NAME =
+  /cookies?[-_]?(?:alert|banner|bar\b|consent|dialog|law|message|noti|popup|warning)/i;
+
+/** The word `cookie` alone also names recipes and chapters of manuals. */
+export function isCookieNotice({ id, class: className }: Attributes): boolean {
+  return COOKIE_NOTICE_NAME.test(`${id} ${className}`);
+}
+
+/** Manuals derive a section's `id` from its heading, so it names the topic, not the element's role. */
+export function isIdOfHeading(
+  { id, class: className }: Attributes,
+  headingText: string,
+): boolean {
+  return (
+    (className === undefined || className === 'section') &&
+    id?.includes('-') === true &&
+    id ===
+      headingText
+        .toLowerCase()
+        .match(/[a-z\d]+/g)
+        ?.join('-')
+  );
+}

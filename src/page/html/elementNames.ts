@@ -7,7 +7,7 @@ export const BLOCK_ELEMENTS: ReadonlySet<string> = new Set(
   ),
 );
 
-/** Elements whose content is code, media or a fallback for media. */
+/** Elements whose content is code, media, a fallback for media or nothing. */
 export const UNRENDERED_ELEMENTS: ReadonlySet<string> = new Set([
   'annotation',
   'annotation-xml',
@@ -23,6 +23,7 @@ export const UNRENDERED_ELEMENTS: ReadonlySet<string> = new Set([
   'svg',
   'template',
   'video',
+  'wbr',
 ]);
 
 export const VOID_ELEMENTS: ReadonlySet<string> = new Set([

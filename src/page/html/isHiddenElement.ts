@@ -2,12 +2,16 @@ import type { Attributes } from './readHtml';
 
 const HIDING_STYLE =
   /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/i;
-/** Style sheets are not loaded, but these class names mean the same everywhere. */
+/** Style sheets are not loaded, but these class names mean hidden or decorative everywhere. */
 const HIDING_CLASSES = new Set([
   'd-none',
+  'hash-link',
+  'header-anchor',
+  'headerlink',
   'hidden',
   'hide',
   'is-hidden',
+  'linenos',
   'mw-editsection',
   'mw-jump',
   'mw-jump-link',

@@ -80,6 +80,25 @@ export function combineListeners(
   };
 }
 
+/** A listener that passes everything on, but only the `id` of the element at `elementIndex`. */
+export function revealElement(
+  listener: HtmlListener,
+  elementIndex: number,
+): HtmlListener {
+  let nextIndex = 0;
+  return {
+    openElement(name, attributes) {
+      const isRevealed = nextIndex++ === elementIndex;
+      listener.openElement(
+        name,
+        isRevealed ? { id: attributes.id } : attributes,
+      );
+    },
+    addText: text => listener.addText(text),
+    closeElement: () => listener.closeElement(),
+  };
+}
+
 function decodeAttributes(attributes: Record<string, string>): Attributes {
   for (const name in attributes) {
     if (attributes[name].includes('&')) {

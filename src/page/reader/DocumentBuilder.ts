@@ -25,7 +25,7 @@ const SKIPPED_ELEMENTS = new Set([
   'title',
 ]);
 /** The document has its own html, head and body, and shows `<noscript>` content. */
-const UNWRAPPED_ELEMENTS = new Set(['html', 'head', 'body', 'noscript', 'wbr']);
+const UNWRAPPED_ELEMENTS = new Set(['html', 'head', 'body', 'noscript']);
 /** Readability's time grows with the square of the depth, so deeper elements are unwrapped. */
 const MAX_TREE_DEPTH = 50;
 /** The attributes that Readability scores. */

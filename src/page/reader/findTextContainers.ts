@@ -1,3 +1,4 @@
+import { getLatinLength } from '../html/text';
 import { isBoilerplate } from './boilerplate';
 import { isElement, type ReaderElement } from './ReaderElement';
 
@@ -98,7 +99,7 @@ export function findTextContainers(
     ) {
       length += isElement(child)
         ? visit(child, container, isInBoilerplate)
-        : child.textContent.trim().length;
+        : getLatinLength(child.textContent.trim());
       hasLineBreak ||= child.nodeName === 'BR';
     }
     if (isInline) {

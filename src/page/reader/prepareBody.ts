@@ -1,3 +1,4 @@
+import { isIdOfHeading } from '../html/classNames';
 import {
   findTextContainers,
   getAncestry,
@@ -21,6 +22,7 @@ export function prepareBody(
   body: ReaderElement,
   headlineText: string | null,
 ): void {
+  removeHeadingIds(body);
   const { containers, boilerplate } = findTextContainers(
     body,
     findHeadlineElement(body, headlineText),
@@ -41,6 +43,20 @@ export function prepareBody(
   }
   // Readability favours this class name.
   joinParts(parts).className = 'article';
+}
+
+/** A chapter named "Comments in templates" is no comment section. */
+function removeHeadingIds(body: ReaderElement): void {
+  for (const heading of body.querySelectorAll('h2,h3,h4')) {
+    heading.removeAttribute('id');
+    const section = heading.parentElement;
+    if (
+      section &&
+      isIdOfHeading(section.attributeValues, heading.textContent)
+    ) {
+      section.removeAttribute('id');
+    }
+  }
 }
 
 function getScore({ proseLength, weight }: TextContainer): number {

@@ -1,3 +1,4 @@
+import { getBlockText, hasLink } from '../blocks/blockText';
 import type { BlockWriter } from '../blocks/BlockWriter';
 import type { PageBlock, ParagraphBlock } from '../pageModel';
 import type { Section } from './outline';
@@ -14,6 +15,7 @@ export function assembleBlocks(
 ): PageBlock[] {
   const result: PageBlock[] = [];
   let sectionId = 0;
+  let lastRowId: number | null = null;
   let inheritedAnchorIds: string[] = [];
   blocks.forEach((block, index) => {
     if (index === sections[sectionId]?.end) {
@@ -30,19 +32,30 @@ export function assembleBlocks(
       inheritedAnchorIds = [];
     }
     const section = sections[sectionId];
-    if (section !== undefined && index >= section.start) {
-      if (result.at(-1)?.sectionId !== sectionId) {
-        result.push({
-          kind: 'section',
-          id: sectionId,
-          role: section.role,
-          label: section.label,
-        });
-      }
+    if (section === undefined || index < section.start) {
+      result.push(block);
+      return;
+    }
+    const isFirstInSection = lastRowId !== sectionId;
+    // The row of a `<details>` shows its summary, which would otherwise appear twice.
+    const isSummary =
+      isFirstInSection &&
+      section.label === getBlockText(block) &&
+      !hasLink(block);
+    if (isFirstInSection) {
+      lastRowId = sectionId;
+      result.push({
+        kind: 'section',
+        id: sectionId,
+        role: section.role,
+        label: section.label,
+      });
+    }
+    if (isSummary) {
+      inheritedAnchorIds = block.anchorIds ?? [];
+    } else {
       block.sectionId = sectionId;
       splitLinkRow(block).forEach(part => result.push(part));
-    } else {
-      result.push(block);
     }
   });
   return result;

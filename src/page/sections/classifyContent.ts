@@ -45,7 +45,8 @@ function findTextRuns({ blocks, sizes, isChrome }: MarkedOutline): TextRun[] {
   let run: TextRun = { textLength: 0, proseBlockCount: 0 };
   const runs = [run];
   sizes.forEach((size, index) => {
-    if (isChrome[index] || blocks[index].kind === 'note') {
+    const { kind } = blocks[index];
+    if (isChrome[index] || kind === 'note' || kind === 'tableRow') {
       return;
     }
     if (!isMostlyLinks(size)) {

@@ -1,5 +1,10 @@
+import { getBlockText } from '../blocks/blockText';
 import type { Container } from '../blocks/buildState';
-import { findNameWord } from '../html/classNames';
+import {
+  findNameWord,
+  isCookieNotice,
+  isIdOfHeading,
+} from '../html/classNames';
 import type { PageBlock, SectionRole } from '../pageModel';
 
 const ROLES_BY_ELEMENT = new Map<string, SectionRole>([
@@ -36,7 +41,7 @@ const ROLES_BY_NAME_WORD = new Map<string, SectionRole>([
   ...createEntries('footer', 'footer foot ftr colophon'),
   ...createEntries(
     'sidebar',
-    'sidebar aside infobox related newsletter cookie cookies consent modal popup',
+    'sidebar aside infobox related newsletter consent modal popup',
   ),
 ]);
 
@@ -65,11 +70,18 @@ export function getDeclaredRole({
 }
 
 /** The role that a `class` or `id` value suggests, such as `site-nav` or `pageFooter`. */
-export function getNamedRole({
-  attributes,
-}: Container): SectionRole | undefined {
+export function getNamedRole(
+  { attributes, start }: Container,
+  blocks: PageBlock[],
+): SectionRole | undefined {
+  if (isCookieNotice(attributes)) {
+    return 'sidebar';
+  }
   const word = findNameWord(attributes, ROLES_BY_NAME_WORD);
-  return word === undefined ? undefined : ROLES_BY_NAME_WORD.get(word);
+  return word === undefined ||
+    isIdOfHeading(attributes, getBlockText(blocks[start]))
+    ? undefined
+    : ROLES_BY_NAME_WORD.get(word);
 }
 
 /** Links to the next page are navigation, but the reader needs them in view. */
@@ -84,7 +96,7 @@ export function isPagination(
   );
 }
 
-function isNextPageLink(block: PageBlock): boolean {
+export function isNextPageLink(block: PageBlock): boolean {
   return (
     'spans' in block &&
     block.spans.some(

@@ -45,7 +45,7 @@ function scoreHeadline(
   const isLong = textLength >= MIN_UNMARKED_LENGTH;
   if (block.kind === 'paragraph') {
     return isLong &&
-      textLength <= title.length &&
+      block.spans[0].text.length <= title.length &&
       block.href === undefined &&
       title.startsWith(getBlockText(block))
       ? SCORES.matchingParagraph

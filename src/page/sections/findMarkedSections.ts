@@ -19,6 +19,8 @@ const MIN_ITEM_COUNT = 3;
 const MAX_TEXT_SHARE = 0.6;
 const MIN_WRAPPER_TEXT_LENGTH = 400;
 const MAX_BUTTON_TEXT_LENGTH = 40;
+/** A teaser's header links to its story, picture, author and category. */
+const MAX_CONTENT_HEADER_LINK_COUNT = 4;
 
 /**
  * The outermost elements that their markup shows to be site chrome or closed
@@ -83,7 +85,7 @@ function getRole(
     !(isInContent && (declaredRole === 'header' || declaredRole === 'footer'));
   if (isLandmark) {
     return isWrapper(outline, container) ||
-      isTeaserHeader(outline, container, declaredRole)
+      isPartOfContent(outline, container, isInContent)
       ? undefined
       : declaredRole;
   }
@@ -97,7 +99,7 @@ function getRole(
   ) {
     return undefined;
   }
-  const role = declaredRole ?? getNamedRole(container);
+  const role = declaredRole ?? getNamedRole(container, outline.blocks);
   return role !== undefined && fitsRole(outline, container, role, isInContent)
     ? role
     : undefined;
@@ -124,9 +126,7 @@ function fitsRole(
       );
     case 'header':
       return (
-        !isInContent &&
-        isMenuText(size) &&
-        !isTeaserHeader(outline, container, role)
+        !isInContent && isMenuText(size) && !isContentHeader(outline, container)
       );
     case 'footer':
       return (
@@ -161,17 +161,56 @@ function hasMostContent(
   return hasMostText && hasMostProse;
 }
 
-/** A result or teaser may have a header too: its linked heading and a line or two. */
-function isTeaserHeader(
-  { blocks }: PageOutline,
-  { start, end }: Container,
-  role: SectionRole,
+/** Pages use the elements of site chrome inside their content too. */
+function isPartOfContent(
+  outline: PageOutline,
+  container: Container,
+  isInContent: boolean,
 ): boolean {
+  const { start, end } = container;
+  const { linkCount } = measureRange(outline, start, end);
+  switch (container.name) {
+    case 'header':
+      return isContentHeader(outline, container);
+    case 'footer':
+      // The last line of a card, such as "Read more".
+      return (
+        end < outline.blocks.length &&
+        end - start < MIN_ITEM_COUNT &&
+        linkCount === 1
+      );
+    case 'aside':
+      // A warning, a footnote or a quotation. A promotion has a link that fills a block.
+      return (
+        isInContent &&
+        linkCount < MIN_ITEM_COUNT &&
+        !hasField(outline, container) &&
+        outline.blocks
+          .slice(start, end)
+          .every(block => !('href' in block && block.href))
+      );
+    default:
+      return false;
+  }
+}
+
+/** A teaser's header or a page's introduction: a heading other than the logo, and few links. */
+function isContentHeader(outline: PageOutline, container: Container): boolean {
+  const { start, end } = container;
   return (
-    role === 'header' &&
-    end - start <= MIN_ITEM_COUNT &&
-    blocks
+    measureRange(outline, start, end).linkCount <=
+      MAX_CONTENT_HEADER_LINK_COUNT &&
+    !hasField(outline, container) &&
+    outline.blocks
       .slice(start, end)
-      .some(block => block.kind === 'heading' && block.level > 1)
+      .some(
+        block =>
+          block.kind === 'heading' &&
+          (block.level > 1 || block.href === undefined),
+      )
   );
+}
+
+function hasField({ blocks }: PageOutline, { start, end }: Container): boolean {
+  return blocks.slice(start, end).some(block => block.kind === 'field');
 }

@@ -1,5 +1,6 @@
 import { getBlockText } from '../blocks/blockText';
 import type { PageBlock } from '../pageModel';
+import { isNextPageLink } from './containerRoles';
 import {
   getUnlinkedLength,
   isHeadlineLink,
@@ -131,7 +132,8 @@ export function findMenus(outline: MarkedOutline): Section[] {
     }
     if (
       end - start >= MIN_MENU_LINK_COUNT &&
-      !isIntroduction(blocks[start - 1])
+      !isIntroduction(blocks[start - 1]) &&
+      !blocks.slice(start, end).some(isNextPageLink)
     ) {
       menus.push({ start, end, role: 'navigation' });
     }
@@ -203,7 +205,10 @@ function isControl(block: PageBlock): boolean {
 
 function isStructuredText(block: PageBlock): boolean {
   return (
-    block.kind === 'code' || block.kind === 'tableCell' || isNumbered(block)
+    block.kind === 'code' ||
+    block.kind === 'tableCell' ||
+    block.kind === 'tableRow' ||
+    isNumbered(block)
   );
 }
 

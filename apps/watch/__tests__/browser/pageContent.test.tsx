@@ -5,6 +5,7 @@ import {
   pressLink,
   pressSheetButton,
   renderBrowser,
+  START_URL,
   swipeRight,
 } from './renderBrowser';
 
@@ -55,16 +56,33 @@ describe('text', () => {
     expect(screen.getByText('2.')).toBeOnTheScreen();
   });
 
-  it('labels a table cell with its column header', async () => {
-    await renderPage(
-      '<table><tr><th>Tide<th>Time<tr><td>High<td>09:41<tr><td>Low<td>15:52</table>',
-    );
-    expect(screen.getByText('Time 09:41')).toBeOnTheScreen();
+  it.each([
+    ['3', '³'],
+    ['-12', '⁻¹²'],
+    ['[1]', '[1]'],
+  ])('writes the superscript %s as %s', async (text, expectedText) => {
+    await renderPage(`<p>10<sup>${text}</sup>`);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('follows the text size setting', async () => {
     await renderPage('<p>word', { textScale: 1.4 });
     expect(screen.getByText('word')).toHaveStyle({ fontSize: 14 * 1.4 });
+  });
+});
+
+describe('tables', () => {
+  const TIDE_TABLE =
+    '<table><tr><th>Tide<th>Time<tr><td>High<td>09:41<tr><td>Low<td>15:52</table>';
+
+  it('aligns short columns side by side', async () => {
+    await renderPage(TIDE_TABLE);
+    expect(screen.getByText('09:41')).toHaveStyle({ textAlign: 'right' });
+  });
+
+  it('stacks labelled cells when the columns do not fit', async () => {
+    await renderPage(TIDE_TABLE.replace('High', 'Springhochwasserstandsmarke'));
+    expect(screen.getByText('Time 09:41')).toBeOnTheScreen();
   });
 });
 
@@ -172,6 +190,35 @@ describe('reader mode', () => {
       expect(getPageRequests()).toHaveLength(1);
     },
   );
+
+  it('shows progress during the extraction', async () => {
+    await renderPage(ARTICLE_PAGE);
+    await openSheet();
+    fireEvent.press(screen.getByRole('button', { name: 'Reader mode' }));
+    expect(
+      screen.getByRole('progressbar', { name: 'Finding the article…' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reopens without another extraction', async () => {
+    await openReader();
+    await swipeRight();
+    await openSheet();
+    fireEvent.press(screen.getByRole('button', { name: 'Reader mode' }));
+    expect(screen.getByText('Harbour Office')).toBeOnTheScreen();
+  });
+
+  it('extracts the article again after a reload', async () => {
+    const { http } = await openReader();
+    http.setPage(
+      START_URL,
+      ARTICLE_PAGE.replace('Harbour Office', 'Coast Guard'),
+    );
+    await pressSheetButton('Reload');
+    await pressSheetButton('Reader mode');
+    await advanceTime(100);
+    expect(screen.getByText('Coast Guard')).toBeOnTheScreen();
+  });
 
   it('opens a link as a full page', async () => {
     await openReader();

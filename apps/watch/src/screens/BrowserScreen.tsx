@@ -104,7 +104,7 @@ function BrowserSession({
         browser.canGoForward && !isSheetOpen ? browser.goForward : undefined
       }
     >
-      <View aria-hidden={isSheetOpen} style={styles.page}>
+      <View collapsable={false} aria-hidden={isSheetOpen} style={styles.page}>
         <BrowserContent
           browser={browser}
           initialUrl={routeUrl}

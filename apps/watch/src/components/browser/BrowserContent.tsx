@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShowToast } from '../../../../../src/components/shared/Toast';
 import { strings } from '../../../../../src/localization/strings';
 import { useWatchServices } from '../../../../../src/services/ServicesContext';
 import { watchColors } from '../../../../../src/styles/colors';
@@ -11,6 +10,7 @@ import { ReaderView } from './ReaderView';
 import { StaticHtmlRenderer } from './StaticHtmlRenderer';
 import { useAddressBarHeight } from './useAddressBarHeight';
 import type { Browser } from './useBrowser';
+import { useReaderArticle } from './useReaderArticle';
 import { WebViewRenderer } from './webview/WebViewRenderer';
 
 interface BrowserContentProps {
@@ -28,7 +28,7 @@ export function BrowserContent({
   isActive,
   onBack,
 }: BrowserContentProps): ReactElement {
-  const showToast = useShowToast();
+  const readerArticle = useReaderArticle(browser);
   const Renderer = useWatchServices().WebView
     ? WebViewRenderer
     : StaticHtmlRenderer;
@@ -37,14 +37,14 @@ export function BrowserContent({
   const isIdle = load.status === 'idle';
   const isRendererShown = isIdle && !isReaderOpen;
 
-  function handleNoArticle(): void {
-    browser.setReaderOpen(false);
-    showToast({ message: strings.browser.noArticle });
-  }
-
   return (
     <View style={[styles.content, { marginTop }]}>
-      <View aria-hidden={!isRendererShown} style={styles.content}>
+      {/* Fabric would flatten this view while it is not hidden, and re-parent the page at each change. */}
+      <View
+        collapsable={false}
+        aria-hidden={!isRendererShown}
+        style={styles.content}
+      >
         <Renderer
           ref={browser.rendererRef}
           initialUrl={initialUrl}
@@ -57,12 +57,15 @@ export function BrowserContent({
           aria-hidden={!isIdle}
           style={[StyleSheet.absoluteFill, styles.cover]}
         >
-          <ReaderView
-            isActive={isActive && isIdle}
-            getArticle={browser.getArticle}
-            onNoArticle={handleNoArticle}
-            onOpenUrl={browser.loadUrl}
-          />
+          {readerArticle === null ? (
+            <LoadingSpinner label={strings.browser.preparingReader} />
+          ) : (
+            <ReaderView
+              readerArticle={readerArticle}
+              isActive={isActive && isIdle}
+              onOpenUrl={browser.loadUrl}
+            />
+          )}
         </View>
       )}
       {isRendererShown && <LoginTip />}

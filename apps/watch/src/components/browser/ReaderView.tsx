@@ -1,95 +1,60 @@
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { ParsedPage } from '../../../../../src/page/pageModel';
 import type { PageRequest } from '../../../../../src/page/session/fetchDocument';
 import { getSameDocumentFragment } from '../../../../../src/page/session/fragment';
-import {
-  INITIAL_PAGE_STATE,
-  revealFragment,
-} from '../../../../../src/page/session/pageState';
+import { revealFragment } from '../../../../../src/page/session/pageState';
 import { findAnchorBlock } from '../../../../../src/page/visibleBlocks';
 import { spacing } from '../../../../../src/styles/sizes';
-import { LoadingSpinner } from './LoadingSpinner';
 import { usePageContext } from './page/PageContext';
 import { getHeadingStyle } from './page/pageStyles';
 import { PageView } from './page/PageView';
+import type { ReaderArticle } from './useReaderArticle';
 
 interface ReaderViewProps {
+  /** Its `viewState` is updated as the user reads. */
+  readerArticle: ReaderArticle;
   isActive: boolean;
-  getArticle(): Promise<ParsedPage | null>;
-  onNoArticle(): void;
   onOpenUrl(url: string): void;
 }
 
-/** Extracts the committed page's article on mount, and shows it. */
 export function ReaderView({
+  readerArticle,
   isActive,
-  getArticle,
-  onNoArticle,
   onOpenUrl,
 }: ReaderViewProps): ReactElement {
-  const [article, setArticle] = useState<ParsedPage | null>(null);
-  const [jump, setJump] = useState({
-    count: 0,
-    fragment: null as string | null,
-  });
-
-  const requestArticle = useEffectEvent(() => getArticle().catch(() => null));
-  const showArticle = useEffectEvent((result: ParsedPage | null) =>
-    result ? setArticle(result) : onNoArticle(),
-  );
-  useEffect(() => {
-    let isMounted = true;
-    // Extraction blocks the JavaScript thread, so the spinner is drawn first.
-    const frame = requestAnimationFrame(async () => {
-      const result = await requestArticle();
-      if (isMounted) {
-        showArticle(result);
-      }
-    });
-    return () => {
-      isMounted = false;
-      cancelAnimationFrame(frame);
-    };
-  }, []);
+  const { article, viewState } = readerArticle;
+  // A fragment link remounts the page at its anchor.
+  const [mount, setMount] = useState({ key: 0, viewState: { ...viewState } });
 
   const navigate = useCallback(
     ({ url }: PageRequest) => {
-      const fragment = article && getSameDocumentFragment(url, article.url);
-      if (
-        article &&
-        fragment !== null &&
-        findAnchorBlock(article.blocks, fragment)
-      ) {
-        setJump(({ count }) => ({ count: count + 1, fragment }));
+      const fragment = getSameDocumentFragment(url, article.url);
+      if (fragment !== null && findAnchorBlock(article.blocks, fragment)) {
+        setMount(({ key }) => ({
+          key: key + 1,
+          viewState: revealFragment(article, viewState.pageState, fragment),
+        }));
       } else {
         onOpenUrl(url);
       }
     },
-    [article, onOpenUrl],
+    [article, onOpenUrl, viewState],
   );
 
-  if (article === null) {
-    return <LoadingSpinner />;
-  }
   return (
     <PageView
-      key={jump.count}
+      key={mount.key}
       page={article}
-      initialViewState={revealFragment(
-        article,
-        INITIAL_PAGE_STATE,
-        jump.fragment,
-      )}
+      initialViewState={mount.viewState}
       header={<ArticleHeader />}
       isActive={isActive}
       onNavigate={navigate}
+      onPageStateChange={pageState => {
+        viewState.pageState = pageState;
+      }}
+      onSaveScrollAnchor={scrollAnchor => {
+        viewState.scrollAnchor = scrollAnchor;
+      }}
     />
   );
 }

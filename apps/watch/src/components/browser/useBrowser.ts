@@ -30,6 +30,8 @@ export interface Browser {
   /** The address in the bar. */
   url: string;
   load: LoadState;
+  /** Null before the first commit. Each commit gives a new object. */
+  committedPage: CommittedPage | null;
   /** The committed page, or null while a spinner or an error card covers it. */
   shownPage: CommittedPage | null;
   isReaderOpen: boolean;
@@ -119,6 +121,7 @@ export function useBrowser(initialUrl: string): Browser {
     rendererEvents,
     url: getShownUrl(state) ?? initialUrl,
     load,
+    committedPage: state.page,
     shownPage: isIdle ? state.page : null,
     isReaderOpen: state.isReaderOpen,
     canGoBack: backStep !== null,

@@ -5,6 +5,7 @@ import {
   type IconName,
 } from '../../../../../../src/components/shared/Icon';
 import { strings } from '../../../../../../src/localization/strings';
+import { MAX_LABEL_LENGTH } from '../../../../../../src/page/html/text';
 import type { FieldBlock } from '../../../../../../src/page/pageModel';
 import { watchColors } from '../../../../../../src/styles/colors';
 import { PillButton } from '../../PillButton';
@@ -33,11 +34,12 @@ export function FieldRow({ field, form }: FieldRowProps): ReactElement {
   switch (field.kind) {
     case 'text': {
       const isMasked = field.inputKind === 'password' && field.value !== '';
+      const shownValue = field.value.slice(0, MAX_LABEL_LENGTH);
       return (
         <ValueRow
           label={label}
-          value={isMasked ? PASSWORD_MASK : field.value}
-          spokenValue={isMasked ? strings.browser.passwordEntered : field.value}
+          value={isMasked ? PASSWORD_MASK : shownValue}
+          spokenValue={isMasked ? strings.browser.passwordEntered : shownValue}
           icon="pencil-outline"
           onPress={() => form.enterText(field, label)}
         />

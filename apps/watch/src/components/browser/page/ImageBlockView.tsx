@@ -84,7 +84,6 @@ export function ImageBlockView({
       accessible
       role="img"
       aria-label={label}
-
       resizeMethod="resize"
       onLoad={handleLoad}
       onError={() => setFailedUrl(url)}

@@ -10,6 +10,8 @@ export interface PageContextValue {
   styles: PageStyles;
   /** The width of a line of text, in dp. */
   contentWidth: number;
+  /** The user's text size setting, which `styles` already includes. */
+  textScale: number;
   openLink(href: string): void;
   setSectionExpanded(sectionId: number, isExpanded: boolean): void;
   setImageSize(url: string, size: ImageSize): void;

@@ -8,6 +8,7 @@ import { spacing } from '../../../../../../src/styles/sizes';
 import { ChoiceRow, FieldRow } from './FieldRow';
 import { ImageBlockView } from './ImageBlockView';
 import { SectionRow } from './SectionRow';
+import { TableRowView } from './TableRowView';
 import { TextBlockView } from './TextBlockView';
 import type { FormActions } from './useFormActions';
 
@@ -29,6 +30,8 @@ export function PageItemView({
       );
     case 'rule':
       return <View role="separator" style={styles.rule} />;
+    case 'tableRow':
+      return <TableRowView block={content} />;
     case 'section':
       return (
         <SectionRow

@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
-  useEffect,
   useEffectEvent,
   useLayoutEffect,
   useMemo,
@@ -10,7 +9,6 @@ import {
 import { StyleSheet, View } from 'react-native';
 import {
   createPageItems,
-  findItemIndex,
   type PageItem,
 } from '../../../../../../src/page/session/pageItems';
 import type {
@@ -26,6 +24,7 @@ import { PageItemView } from './PageItemView';
 import { PageFooter } from './PageNotices';
 import type { FormActions } from './useFormActions';
 import { useInitialScroll } from './useInitialScroll';
+import { useSelectScroll } from './useSelectScroll';
 
 /** Lets the last line scroll up to where a round screen is wide enough for it. */
 const ROUND_BOTTOM_PADDING_RATIO = 0.25;
@@ -75,21 +74,7 @@ export function PageList({
   // A layout effect's cleanup runs before React detaches the list's ref.
   useLayoutEffect(() => () => saveScrollAnchor(), []);
 
-  // Opening a select adds rows below the viewport, and closing it removes those within.
-  const selectBlockIndex = items.find(
-    ({ content }) => content.kind === 'option',
-  )?.blockIndex;
-  const previousSelectBlockIndexRef = useRef(selectBlockIndex);
-  const scrollToBlock = useEffectEvent((blockIndex: number) =>
-    listRef.current?.scrollToIndex({ index: findItemIndex(items, blockIndex) }),
-  );
-  useEffect(() => {
-    const blockIndex = selectBlockIndex ?? previousSelectBlockIndexRef.current;
-    previousSelectBlockIndexRef.current = selectBlockIndex;
-    if (blockIndex !== undefined) {
-      scrollToBlock(blockIndex);
-    }
-  }, [selectBlockIndex]);
+  useSelectScroll(listRef, items, pageState.formEdits);
 
   const columnStyle = [styles.column, { width: contentWidth }];
   const paddingBottom = screen.isRound

@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-
   footer: { gap: spacing.xs, paddingTop: spacing.xs },
   warning: {
     padding: spacing.sm,

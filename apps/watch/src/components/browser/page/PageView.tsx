@@ -58,12 +58,18 @@ export function PageView({
   const reportPageState = useEffectEvent((state: PageState) =>
     onPageStateChange?.(state),
   );
-  useEffect(() => reportPageState(pageState), [pageState]);
+  useEffect(() => {
+    reportPageState(pageState);
+  }, [pageState]);
 
   const form = useFormActions({
     page,
     formEdits: pageState.formEdits,
-    onEdit: formEdits => setPageState(state => ({ ...state, formEdits })),
+    onEdit(formEdits) {
+      setPageState(state => ({ ...state, formEdits }));
+      // An edit may submit its form, and the next page may replace this one before any effect runs.
+      onPageStateChange?.({ ...pageState, formEdits });
+    },
     onSubmit: onNavigate,
   });
 
@@ -71,6 +77,7 @@ export function PageView({
     () => ({
       page,
       styles: createPageStyles(textScale),
+      textScale,
       contentWidth: isRound
         ? Math.round(width * ROUND_CONTENT_WIDTH_RATIO)
         : width - 2 * RECTANGULAR_SIDE_MARGIN,

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import type { Span } from '../../../../../../src/page/pageModel';
+import { raiseDigits } from '../../../../../../src/page/raiseDigits';
 import { watchColors } from '../../../../../../src/styles/colors';
 import { usePageContext } from './PageContext';
 
@@ -15,6 +16,7 @@ export function SpanText({
   isLinkEnabled,
 }: SpanTextProps): ReactElement | string {
   const { styles: pageStyles } = usePageContext();
+  const text = span.isSuperscript ? raiseDigits(span.text) : span.text;
   const style = [
     span.isBold && styles.bold,
     span.isItalic && styles.italic,
@@ -23,13 +25,9 @@ export function SpanText({
     span.isSmall && pageStyles.small,
   ];
   if (isLinkEnabled && span.href !== undefined) {
-    return <InlineLink text={span.text} href={span.href} style={style} />;
+    return <InlineLink text={text} href={span.href} style={style} />;
   }
-  return style.some(Boolean) ? (
-    <Text style={style}>{span.text}</Text>
-  ) : (
-    span.text
-  );
+  return style.some(Boolean) ? <Text style={style}>{text}</Text> : text;
 }
 
 interface InlineLinkProps {

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { getBlockText } from '../../../../../../src/page/blocks/blockText';
 import type { TextBlock } from '../../../../../../src/page/pageModel';
 import { watchColors } from '../../../../../../src/styles/colors';
 import { radii, spacing } from '../../../../../../src/styles/sizes';
@@ -95,19 +96,15 @@ function BlockText({ block }: { block: TextBlock }): ReactElement {
   );
 }
 
-function getPlainText({ spans }: TextBlock): string {
-  return spans.map(span => span.text).join('');
-}
-
 function isPrintedAddress(block: TextBlock): boolean {
-  return block.kind === 'note' && PRINTED_ADDRESS.test(getPlainText(block));
+  return block.kind === 'note' && PRINTED_ADDRESS.test(getBlockText(block));
 }
 
 function getTextStyle(block: TextBlock, pageStyles: PageStyles): TextStyle {
   switch (block.kind) {
     case 'heading':
       return block.href === undefined
-        ? getHeadingStyle(block.level, getPlainText(block), pageStyles)
+        ? getHeadingStyle(block.level, getBlockText(block), pageStyles)
         : pageStyles.subheading;
     case 'code':
     case 'note':

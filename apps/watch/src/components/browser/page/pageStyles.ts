@@ -8,6 +8,7 @@ const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 /** Cards extend this far into the page's side margins, to keep their text wide. */
 export const CARD_OUTSET = 6;
+export const TABLE_FONT_SIZE = 13;
 
 type PageStyleName =
   | 'body'
@@ -16,6 +17,7 @@ type PageStyleName =
   | 'heading'
   | 'subheading'
   | 'note'
+  | 'table'
   | 'code'
   | 'inlineCode'
   | 'small';
@@ -40,6 +42,7 @@ export function createPageStyles(textScale: number): PageStyles {
     heading: { ...createFont(15), fontWeight: '700' },
     subheading: { ...createFont(14), fontWeight: '700' },
     note: { ...createFont(12), color: watchColors.secondaryText },
+    table: { ...createFont(TABLE_FONT_SIZE), fontVariant: ['tabular-nums'] },
     code: { ...createFont(12), fontFamily: MONOSPACE_FONT },
     inlineCode: { fontSize: 12 * textScale, fontFamily: MONOSPACE_FONT },
     small: { fontSize: 12 * textScale },
