@@ -1,6 +1,6 @@
 import { Readability } from '@mozilla/readability';
 import { BlockBuilder } from './blocks/BlockBuilder';
-import { tidyBlocks } from './blocks/tidyBlocks';
+import { removeRepetition } from './blocks/removeRepetition';
 import { selectText } from './html/text';
 import type { PageBlock, ParsedPage } from './pageModel';
 import { parseObservedPage } from './parsePage';
@@ -71,20 +71,20 @@ function buildBlocks(
   const { writer } = blockBuilder.state;
   writer.direction = isRightToLeft ? 'rtl' : undefined;
 
-  function visit(node: ReaderNode): void {
+  function visitNode(node: ReaderNode): void {
     if (isElement(node)) {
       blockBuilder.openElement(
         node.localName,
         documentBuilder.getSourceAttributes(node),
       );
-      node.childNodes.forEach(visit);
+      node.childNodes.forEach(visitNode);
       blockBuilder.closeElement();
     } else {
       blockBuilder.addText(node.textContent);
     }
   }
 
-  visit(content);
-  tidyBlocks(writer, url);
+  visitNode(content);
+  removeRepetition(writer, url);
   return assembleBlocks(writer, []);
 }

@@ -3,8 +3,8 @@ import { BlockBuilder } from './blocks/BlockBuilder';
 import { measureBlock } from './blocks/blockText';
 import type { BuildState } from './blocks/buildState';
 import { addFrameLink } from './blocks/textHandlers';
-import { muteBylines } from './blocks/muteBylines';
-import { tidyBlocks } from './blocks/tidyBlocks';
+import { convertBylinesToNotes } from './blocks/convertBylinesToNotes';
+import { removeRepetition } from './blocks/removeRepetition';
 import {
   combineListeners,
   readHtml,
@@ -85,8 +85,8 @@ function createPage(
     writer.endTextBlock();
   }
   forms.applyLabels();
-  tidyBlocks(writer, url);
-  muteBylines(writer.blocks, containers);
+  removeRepetition(writer, url);
+  convertBylinesToNotes(writer.blocks, containers);
 
   const { title, baseHref } = metadata;
   const baseUrl = (baseHref && normalizeUrl(baseHref, url)) || url;

@@ -44,7 +44,7 @@ function addImage(state: BuildState, attributes: Attributes): void {
     previousBlock?.kind === 'image' &&
     previousBlock.caption === image.caption
   ) {
-    // The previous image is the lazy-loading twin of this one.
+    // The previous image is the lazy-loaded duplicate of this one.
     writer.discardedBlocks.add(previousBlock);
   }
 

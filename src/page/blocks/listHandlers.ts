@@ -12,7 +12,7 @@ function openList(
 ): CloseHandler {
   const outerList = state.list;
   state.list = { nextNumber: firstNumber, step };
-  indent(state.writer);
+  increaseListDepth(state.writer);
   return () => {
     state.list = outerList;
   };
@@ -61,7 +61,7 @@ function flattenCard(itemBlocks: PageBlock[]): void {
   }
 }
 
-function indent(writer: BlockWriter): void {
+function increaseListDepth(writer: BlockWriter): void {
   writer.format = {
     ...writer.format,
     listDepth: (writer.format.listDepth ?? 0) + 1,
@@ -79,5 +79,5 @@ export const LIST_HANDLERS: Record<string, ElementHandler> = {
   menu: state => openList(state, null, 0),
   ol: openNumberedList,
   li: openListItem,
-  dd: ({ writer }) => indent(writer),
+  dd: ({ writer }) => increaseListDepth(writer),
 };

@@ -17,15 +17,15 @@ export function startsNewPhrase(
   if (style.isCode || previousSpan.isSmall) {
     return false;
   }
-  const joint = previousSpan.text.slice(-1) + text.slice(0, 2);
+  const boundaryText = previousSpan.text.slice(-1) + text.slice(0, 2);
   // A results page emphasizes the query inside a word, as in `<b>Java</b>Script`.
   const isEmphasisBoundary =
     previousSpan.isBold !== style.isBold ||
     previousSpan.isItalic !== style.isItalic;
   return (
-    AFTER_PUNCTUATION.test(joint) ||
+    AFTER_PUNCTUATION.test(boundaryText) ||
     (!isEmphasisBoundary &&
-      (BEFORE_CAPITAL.test(joint) ||
-        (!style.isSmall && BEFORE_NUMBER.test(joint))))
+      (BEFORE_CAPITAL.test(boundaryText) ||
+        (!style.isSmall && BEFORE_NUMBER.test(boundaryText))))
   );
 }

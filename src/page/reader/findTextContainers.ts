@@ -71,7 +71,7 @@ export function findTextContainers(
   }
 
   /** Returns the length of the unlinked text that `element` adds to its parent's line. */
-  function visit(
+  function visitNode(
     element: ReaderElement,
     parent: ReaderElement,
     isParentInBoilerplate: boolean,
@@ -98,7 +98,7 @@ export function findTextContainers(
       child = child.nextSibling
     ) {
       length += isElement(child)
-        ? visit(child, container, isInBoilerplate)
+        ? visitNode(child, container, isInBoilerplate)
         : getLatinLength(child.textContent.trim());
       hasLineBreak ||= child.nodeName === 'BR';
     }
@@ -121,6 +121,6 @@ export function findTextContainers(
     return 0;
   }
 
-  visit(body, body, false);
+  visitNode(body, body, false);
   return { containers: [...containers.values()], boilerplate };
 }

@@ -23,7 +23,7 @@ export type BrowserAction =
   | { type: 'loadFailed'; failure: LoadFailure; isOnline: boolean }
   | { type: 'loadStopped' }
   /** Precedes a command, because one that only jumps to a fragment emits no load event. */
-  | { type: 'pageUncovered' }
+  | { type: 'overlaysDismissed' }
   | { type: 'navigationChanged'; navigation: NavigationState }
   | { type: 'readerToggled'; isOpen: boolean };
 
@@ -68,7 +68,7 @@ export function reduceBrowserState(
     }
     case 'loadStopped':
       return { ...state, load: { status: 'idle' } };
-    case 'pageUncovered':
+    case 'overlaysDismissed':
       return { ...state, load: { status: 'idle' }, isReaderOpen: false };
     case 'navigationChanged':
       return { ...state, ...action.navigation };

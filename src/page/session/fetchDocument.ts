@@ -9,7 +9,7 @@ import { PAGE_ACCEPT_HEADER, readResponse } from '../readResponse';
 import { getFragment, removeFragment } from './fragment';
 import { LOAD_TIMEOUT_MS, type LoadFailure } from './navigationEvents';
 
-export const MAX_PAGE_BYTE_COUNT = 5 * 1024 * 1024;
+const MAX_PAGE_BYTE_COUNT = 5 * 1024 * 1024;
 
 /** `formBody` is present for a POST. */
 export type PageRequest = Pick<HttpRequest, 'url' | 'formBody'>;

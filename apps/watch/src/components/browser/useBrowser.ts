@@ -91,7 +91,7 @@ export function useBrowser(initialUrl: string): Browser {
   }, [load, rendererEvents]);
 
   const loadUrl = useCallback((url: string) => {
-    dispatch({ type: 'pageUncovered' });
+    dispatch({ type: 'overlaysDismissed' });
     rendererRef.current?.loadUrl(url);
   }, []);
 
@@ -132,7 +132,7 @@ export function useBrowser(initialUrl: string): Browser {
     loadUrl,
     goBack,
     goForward() {
-      dispatch({ type: 'pageUncovered' });
+      dispatch({ type: 'overlaysDismissed' });
       rendererRef.current?.goForward();
     },
     reload: isIdle ? () => rendererRef.current?.reload() : retryLoad,

@@ -54,13 +54,10 @@ function TableRow({ block }: { block: TableRowBlock }): ReactElement {
           key={columnIndex}
           style={[
             isHeader ? pageStyles.note : pageStyles.table,
-            {
-              flex: columnWidths[columnIndex],
-              textAlign:
-                isAlignedToEnd(columns, columnIndex) === isRightToLeft
-                  ? 'left'
-                  : 'right',
-            },
+            { flex: columnWidths[columnIndex] },
+            isAlignedToEnd(columns, columnIndex) === isRightToLeft
+              ? styles.leftCell
+              : styles.rightCell,
           ]}
         >
           {spans.map((span, spanIndex) => (
@@ -83,6 +80,8 @@ function isAlignedToEnd(columns: TableColumn[], columnIndex: number): boolean {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: COLUMN_GAP, paddingVertical: 4 },
   reversedRow: { flexDirection: 'row-reverse' },
+  leftCell: { textAlign: 'left' },
+  rightCell: { textAlign: 'right' },
   headerRow: {
     marginTop: 6,
     marginHorizontal: -CARD_OUTSET,

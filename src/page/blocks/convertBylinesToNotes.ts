@@ -7,7 +7,7 @@ const MAX_BYLINE_BLOCK_COUNT = 3;
 const MAX_BYLINE_LENGTH = 120;
 
 /** Turns author, date and score lines into notes, so that they do not outweigh headlines. */
-export function muteBylines(
+export function convertBylinesToNotes(
   blocks: PageBlock[],
   containers: Container[],
 ): void {

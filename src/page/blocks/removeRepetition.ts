@@ -13,17 +13,17 @@ const SEPARATOR_TEXT = /^[•·|/\u200b\ufeff]$/;
 const IMAGE_REPEAT_DISTANCE = 3;
 
 /** Removes repetition that only a style sheet or a large screen makes bearable. */
-export function tidyBlocks(writer: BlockWriter, pageUrl: string): void {
+export function removeRepetition(writer: BlockWriter, pageUrl: string): void {
   const { blocks, discardedBlocks } = writer;
   blocks.forEach((block, index) => {
     if (block.kind === 'heading' && isSelfLink(block, pageUrl)) {
       removeLink(block);
     } else if (block.kind === 'heading' && block.href !== undefined) {
-      tidyTeaser(writer, index, block.href);
+      removeRepeatedLinks(writer, index, block.href);
     } else if (block.kind === 'heading' && block.level === 1) {
       discardRepeatedHeadline(writer, index);
     } else if (block.kind === 'image') {
-      tidyImage(writer, index, block);
+      removeRepeatedImage(writer, index, block);
     } else if (block.kind === 'paragraph' && isSeparator(block)) {
       discardedBlocks.add(block);
     }
@@ -59,7 +59,7 @@ function discardRepeatedHeadline(
   }
 }
 
-function tidyImage(
+function removeRepeatedImage(
   { blocks, discardedBlocks }: BlockWriter,
   index: number,
   image: ImageBlock,
@@ -93,7 +93,7 @@ function getImageKey({ source, sourceSet, caption }: ImageBlock): string {
 }
 
 /** Leaves a result or teaser one touch target, its heading, so that its summary reads as text. */
-function tidyTeaser(
+function removeRepeatedLinks(
   { blocks, discardedBlocks }: BlockWriter,
   headingIndex: number,
   href: string,
