@@ -61,6 +61,24 @@ describe('order', () => {
     expect(getLabels('z', { history })[0]).toBe(expected);
   });
 
+  it('replaces passed-over bundled domains, apart from the best match', () => {
+    const [bestMatch] = getLabels('g');
+    const repeatedLabels = getLabels('go').filter(label =>
+      getLabels('g').includes(label),
+    );
+    expect(repeatedLabels).toEqual([bestMatch]);
+  });
+
+  it('keeps passed-over bookmarks', () => {
+    const sources = {
+      bookmarkUrls: ['https://goa.example/', 'https://gob.example/'],
+    };
+    expect(getLabels('go', sources).slice(0, 2)).toEqual([
+      'goa.example',
+      'gob.example',
+    ]);
+  });
+
   it('lists a host from several sources once', () => {
     const url = 'https://www.youtube.com/';
     expect(
