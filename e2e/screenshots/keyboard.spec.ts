@@ -92,3 +92,18 @@ test('email and password', async ({ openWatch, captureScreenshot }) => {
   await typeOnKeyboard(watch, 'tides');
   await captureScreenshot(watch, 'keyboard-password');
 });
+
+test('right-to-left text', async ({ openWatch, captureScreenshot }) => {
+  const searches = {
+    'keyboard-right-to-left': '7 مواقيت المد والجزر في الساحل اليوم',
+    'keyboard-mixed-directions': 'gb מזג האוויר',
+  };
+  for (const [name, query] of Object.entries(searches)) {
+    const url = `https://html.duckduckgo.com/html/?q=${encodeURIComponent(query)}`;
+    const watch = await openWatch({ history: [{ url, title: query }] });
+    await openKeyboard(watch);
+    await typeOnKeyboard(watch, query[0]);
+    await watch.tapButton(query);
+    await captureScreenshot(watch, name);
+  }
+});

@@ -1,6 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import type { KeyboardGeometry } from '../../../../../src/keyboard/keyboardGeometry';
+import {
+  isRightToLeft,
+  splitSegments,
+  type TextSegment,
+} from '../../../../../src/keyboard/textDirection';
 import { strings } from '../../../../../src/localization/strings';
 import { watchColors } from '../../../../../src/styles/colors';
 import { getBoundsStyle } from './getBoundsStyle';
@@ -38,9 +43,12 @@ export const KeyboardField = memo(function KeyboardFieldContent({
   onMoveCaret,
 }: KeyboardFieldProps): ReactElement {
   const fontSize = FONT_SIZE * geometry.scale;
+  const text = characters.join('');
   const spokenText = isMasked
     ? strings.keyboard.describeHiddenText(characters.length)
-    : characters.join('');
+    : text;
+  const isReversed = !isMasked && isRightToLeft(text);
+  const flexDirection = isReversed ? 'row-reverse' : 'row';
 
   function renderCharacters(
     startIndex: number,
@@ -53,13 +61,15 @@ export const KeyboardField = memo(function KeyboardFieldContent({
       CONTEXT_CHARACTER_COUNT,
     );
     const minWidth = contextCount * CONTEXT_CHARACTER_WIDTH * fontSize;
+    const sideText = isMasked
+      ? MASK_CHARACTER.repeat(sideCharacters.length)
+      : sideCharacters.join('');
     return (
-      <View style={[styles.side, { justifyContent, minWidth }]}>
-        {sideCharacters.map((character, offset) => (
-          <FieldCharacter
-            key={startIndex + offset}
-            index={startIndex + offset}
-            character={isMasked ? MASK_CHARACTER : character}
+      <View style={[styles.side, { flexDirection, justifyContent, minWidth }]}>
+        {splitSegments(sideText, startIndex, isReversed).map(segment => (
+          <FieldSegment
+            key={segment.endIndex}
+            {...segment}
             fontSize={fontSize}
             onMoveCaret={onMoveCaret}
           />
@@ -75,7 +85,7 @@ export const KeyboardField = memo(function KeyboardFieldContent({
       aria-label={characters.length === 0 ? label : `${label}, ${spokenText}`}
       style={getBoundsStyle(geometry.field)}
     >
-      <View aria-hidden style={styles.line}>
+      <View aria-hidden style={[styles.line, { flexDirection }]}>
         <Pressable
           tabIndex={-1}
           onPress={() => onMoveCaret(0)}
@@ -117,35 +127,35 @@ export const KeyboardField = memo(function KeyboardFieldContent({
   );
 });
 
-interface FieldCharacterProps {
-  index: number;
-  character: string;
+interface FieldSegmentProps extends TextSegment {
   fontSize: number;
   onMoveCaret(index: number): void;
 }
 
-const FieldCharacter = memo(function FieldCharacterContent({
-  index,
-  character,
+const FieldSegment = memo(function FieldSegmentContent({
+  text,
+  endIndex,
   fontSize,
   onMoveCaret,
-}: FieldCharacterProps): ReactElement {
+}: FieldSegmentProps): ReactElement {
   return (
     <Text
+      // A run of several characters would otherwise wrap.
+      numberOfLines={text.length > 1 ? 1 : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      onPress={() => onMoveCaret(index + 1)}
-      style={[styles.character, { fontSize }]}
+      onPress={() => onMoveCaret(endIndex)}
+      style={[styles.segment, { fontSize }]}
     >
-      {character}
+      {text}
     </Text>
   );
 });
 
 const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  line: { flex: 1, alignItems: 'center' },
   margin: { flex: 1, alignSelf: 'stretch' },
-  side: { flexShrink: 1, flexDirection: 'row', overflow: 'hidden' },
-  character: { flexShrink: 0, color: watchColors.text },
+  side: { flexShrink: 1, overflow: 'hidden' },
+  segment: { flexShrink: 0, color: watchColors.text },
   placeholder: { flexShrink: 1, color: watchColors.secondaryText },
   caret: {
     width: 2,
