@@ -40,3 +40,13 @@ test('a provider that needs JavaScript is listed under a warning, and can be cho
   await watch.tap(watch.page.getByRole('radio', { name: 'Google' }));
   await expect(watch.getButton('Search with Google')).toBeVisible();
 });
+
+test('the provider picker opens at the selected provider', async ({
+  openWatch,
+}) => {
+  const watch = await openWatch({ settings: { searchProviderId: 'google' } });
+  await watch.tapButton('Search with Google');
+  await expect(watch.page.getByRole('radio', { checked: true })).toBeInViewport(
+    { ratio: 1 },
+  );
+});

@@ -241,3 +241,14 @@ describe('sign-out', () => {
     );
   });
 });
+
+it('goes back one screen on a double tap', async () => {
+  await openForm('Sign in');
+  const backButton = getButton('Back');
+  await act(async () => {
+    fireEvent.press(backButton);
+    fireEvent.press(backButton);
+  });
+  await advanceTime(1000);
+  expect(screen.getByRole('heading', { name: 'Account' })).toBeOnTheScreen();
+});

@@ -38,6 +38,12 @@ describe('import', () => {
     return phone;
   }
 
+  it('opens the picker once on a double tap', async () => {
+    const { files } = await importFile(new Promise(() => {}));
+    await pressButton('Choose file');
+    expect(files.pickFile).toHaveBeenCalledTimes(1);
+  });
+
   it('counts added, already saved and skipped bookmarks', async () => {
     await importFile(
       createExport([

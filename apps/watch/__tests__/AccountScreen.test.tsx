@@ -162,15 +162,23 @@ describe('sign-in', () => {
     expect(queryButton('Email, me@a.org')).toBeOnTheScreen();
   });
 
+  it('asks before going back discards the typed credentials', async () => {
+    const { device } = await fillSignInForm(stallLoading);
+    await performAction(device.pressBackButton);
+    expect(queryHeading('Discard your text?')).toBeOnTheScreen();
+    await pressButton('Cancel');
+    expect(queryButton('Email, me@a.org')).toBeOnTheScreen();
+  });
+
   it('prefills the email after a forced sign-out', async () => {
     await openAccount(stallLoading, { syncProgress: EXPIRED });
-    await pressButton('Sign in again');
+    await pressButton('Sign in');
     expect(queryButton('Email, me@a.org')).toBeOnTheScreen();
   });
 
   it('asks before another account replaces the kept data', async () => {
     await openAccount(stallLoading, { syncProgress: EXPIRED });
-    await pressButton('Sign in again');
+    await pressButton('Sign in');
     await fillField(/^Email/, 'x');
     await fillField(/^Password/, 'secret');
     await pressButton('Sign in');

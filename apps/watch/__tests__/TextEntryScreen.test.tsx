@@ -97,6 +97,13 @@ describe('the system keyboard', () => {
     expect(screen.getByRole('button', { name: 'Bookmarks' })).toBeTruthy();
   });
 
+  it('opens once on a double tap', async () => {
+    const requestText = jest.fn(() => new Promise(() => {}));
+    await openSystemKeyboard(requestText);
+    await pressButton('Search or address');
+    expect(requestText).toHaveBeenCalledTimes(1);
+  });
+
   it('hands rejected text to the custom keyboard', async () => {
     await openSystemKeyboard(async () => 'htp://example.org');
     expect(screen.getByRole('alert')).toHaveTextContent(UNSUPPORTED_SCHEME);

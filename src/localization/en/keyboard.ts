@@ -1,5 +1,4 @@
 export const keyboard = {
-  addressLabel: 'Search or address',
   go: 'Go',
   done: 'Done',
   space: 'Space',

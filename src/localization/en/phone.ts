@@ -9,7 +9,7 @@ function formatBookmarkCount(count: number): string {
 /** Text that only the phone shows. */
 export const phone = {
   formatCount,
-  actionOnPage: (action: string, title: string): string =>
+  describePageAction: (action: string, title: string): string =>
     `${action}: ${title}`,
   openFailed: "Couldn't open your browser.",
   deleteNotSaved: "Deleted, but the change isn't saved yet.",
@@ -19,7 +19,7 @@ export const phone = {
   search: {
     clear: 'Clear search',
     noResultsTitle: 'No matches',
-    noResults: (query: string): string =>
+    describeNoResults: (query: string): string =>
       `Nothing matches “${query}”. Try another word.`,
   },
   bookmarks: {
@@ -34,7 +34,7 @@ export const phone = {
     moveDown: 'Move down',
     moveToTop: 'Move to top',
     moveToBottom: 'Move to bottom',
-    moved: (position: number, count: number): string =>
+    describeMove: (position: number, count: number): string =>
       `Moved to ${formatCount(position)} of ${formatCount(count)}`,
   },
   editor: {
@@ -46,7 +46,7 @@ export const phone = {
     save: 'Save',
     open: 'Open in browser',
     titleRequired: 'Enter a title.',
-    titleTooLong: (maxLength: number): string =>
+    describeTitleLimit: (maxLength: number): string =>
       `Only the first ${maxLength} characters are kept.`,
     addressRequired: 'Enter an address.',
     notAnAddress: 'Enter a web address, such as example.org.',
@@ -184,7 +184,7 @@ export const phone = {
   },
   export: {
     title: 'Export bookmarks',
-    exported: (count: number): string =>
+    describeExported: (count: number): string =>
       `${formatBookmarkCount(count)} exported`,
     noBookmarks: 'There are no bookmarks to export.',
     failed: "Couldn't save the file. Try another place.",

@@ -28,6 +28,8 @@ export const watch = {
   signingIn: 'Signing in…',
   signInFailed: "Couldn't sign in",
   switchAccountQuestion: 'Switch account?',
+  switchAccountWarning: 'This removes the bookmarks and history on this watch.',
+  shortSignOutMessage: 'Data leaves this watch.',
   signedIn: 'Signed in',
   signedOut: 'Signed out',
 };

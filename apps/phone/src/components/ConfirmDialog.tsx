@@ -12,7 +12,7 @@ import { radii, spacing } from '../../../../src/styles/sizes';
 import { createThemedStyles } from '../../../../src/styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { StatusStrip } from './StatusStrip';
+import { AlertBanner } from './AlertBanner';
 
 export interface ConfirmRequest {
   title: string;
@@ -78,7 +78,7 @@ function ConfirmDialog({
             </AppText>
             <AppText color="secondaryText">{request.message}</AppText>
             {request.warning && (
-              <StatusStrip
+              <AlertBanner
                 severity="warning"
                 icon="alert-outline"
                 message={request.warning}

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseScreen } from '../../../../src/hooks/useCloseScreen';
 import { useAppDispatch, useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { retryFailedWrite } from '../../../../src/store/createStore';
@@ -9,7 +9,7 @@ import { selectHasWriteFailed } from '../../../../src/store/storageSlice';
 import { spacing } from '../../../../src/styles/sizes';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { StatusStrip } from './StatusStrip';
+import { AlertBanner } from './AlertBanner';
 
 /** Keeps rows readable on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 640;
@@ -29,7 +29,7 @@ export function Screen({
   headerAction,
   children,
 }: ScreenProps): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -54,7 +54,7 @@ export function Screen({
             <IconButton
               icon="arrow-left"
               label={strings.common.back}
-              onPress={navigation.goBack}
+              onPress={closeScreen}
             />
           )}
           <AppText
@@ -82,7 +82,7 @@ function WriteFailureNotice(): ReactElement | null {
   }
   return (
     <View style={styles.notice}>
-      <StatusStrip
+      <AlertBanner
         severity="error"
         icon="content-save-alert-outline"
         message={strings.common.writeFailed}

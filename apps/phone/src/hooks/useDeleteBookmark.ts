@@ -1,10 +1,7 @@
 import { selectBookmark } from '../../../../src/bookmarks/bookmarkSelectors';
-import {
-  deleteBookmark,
-  saveBookmark,
-} from '../../../../src/bookmarks/bookmarkThunks';
-import type { Bookmark } from '../../../../src/bookmarks/bookmarksSlice';
+import { deleteBookmark } from '../../../../src/bookmarks/bookmarkThunks';
 import { useShowToast } from '../../../../src/components/shared/Toast';
+import { useBookmarkActions } from '../../../../src/hooks/useBookmarkActions';
 import { useAppStore } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 
@@ -12,13 +9,7 @@ import { strings } from '../../../../src/localization/strings';
 export function useDeleteBookmark(): (id: string) => Promise<void> {
   const store = useAppStore();
   const showToast = useShowToast();
-
-  async function restoreBookmark(bookmark: Bookmark): Promise<void> {
-    const result = await store.dispatch(saveBookmark(bookmark));
-    if (result === 'alreadySaved') {
-      showToast({ message: strings.common.bookmarkResults.alreadySaved });
-    }
-  }
+  const { restoreBookmark } = useBookmarkActions();
 
   return async id => {
     const bookmark = selectBookmark(store.getState(), id);

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useCloseScreen } from '../../../../src/hooks/useCloseScreen';
 import { strings } from '../../../../src/localization/strings';
 import { useRequestConfirmation } from '../components/ConfirmDialog';
 
@@ -10,6 +11,7 @@ import { useRequestConfirmation } from '../components/ConfirmDialog';
  */
 export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const requestConfirmation = useRequestConfirmation();
   const [isFinished, setIsFinished] = useState(false);
 
@@ -23,10 +25,10 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
 
   // An effect, because the guard is lifted only after a render.
   useEffect(() => {
-    if (isFinished && navigation.isFocused()) {
-      navigation.goBack();
+    if (isFinished) {
+      closeScreen();
     }
-  }, [isFinished, navigation]);
+  }, [isFinished, closeScreen]);
 
   return () => setIsFinished(true);
 }

@@ -29,7 +29,7 @@ export function useExportBookmarks(): BookmarkExport {
     try {
       const fileName = `porthole-bookmarks-${dayjs().format('YYYY-MM-DD')}.html`;
       if (await files.saveHtmlFile(fileName, createBookmarkFile(bookmarks))) {
-        showToast({ message: text.exported(bookmarks.length) });
+        showToast({ message: text.describeExported(bookmarks.length) });
       }
     } catch {
       showToast({ message: text.failed });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   importBookmarkFile,
   type ImportResult,
@@ -19,12 +19,18 @@ export function useImportBookmarks(): BookmarkImport {
   const dispatch = useAppDispatch();
   const { files } = usePhoneServices();
   const [importState, setImportState] = useState<ImportState>({ kind: 'idle' });
+  // The picker rejects a second request, which would read as an unreadable file.
+  const isRunning = useRef(false);
 
   function showProgress(fraction: number): void {
     setImportState({ kind: 'importing', percent: Math.round(fraction * 100) });
   }
 
   async function importFile(): Promise<void> {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
     try {
       const file = await files.pickFile();
       if (file !== null) {
@@ -33,6 +39,8 @@ export function useImportBookmarks(): BookmarkImport {
       }
     } catch {
       setImportState({ kind: 'unreadable' });
+    } finally {
+      isRunning.current = false;
     }
   }
 

@@ -10,7 +10,7 @@ import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { BookmarkEditorScreen } from '../screens/BookmarkEditorScreen';
 import { ImportScreen } from '../screens/ImportScreen';
-import { MainScreen } from '../screens/MainScreen';
+import { SectionsScreen } from '../screens/SectionsScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SearchProviderScreen } from '../screens/SearchProviderScreen';
 import type { PhoneRoutes } from './routes';
@@ -34,8 +34,8 @@ export function PhoneNavigator(): ReactElement {
         }}
       >
         <Stack.Screen
-          name="Main"
-          component={MainScreen}
+          name="Sections"
+          component={SectionsScreen}
           initialParams={{ section: 'bookmarks' }}
         />
         <Stack.Screen name="BookmarkEditor" component={BookmarkEditorScreen} />

@@ -8,7 +8,7 @@ import type { Bookmark } from '../../../../src/bookmarks/bookmarksSlice';
 export type Section = 'bookmarks' | 'history' | 'settings';
 
 export type PhoneRoutes = {
-  Main: { section: Section };
+  Sections: { section: Section };
   /** Without a bookmark, the editor creates one. */
   BookmarkEditor: { bookmark?: Bookmark };
   SearchProvider: undefined;

@@ -105,7 +105,9 @@ export function BookmarkEditorScreen({
               value.trim() === '' ? text.titleRequired : null
             }
             hint={
-              isTitleTooLong ? text.titleTooLong(MAX_TITLE_LENGTH) : undefined
+              isTitleTooLong
+                ? text.describeTitleLimit(MAX_TITLE_LENGTH)
+                : undefined
             }
             autoFocus={!bookmark}
             enterKeyHint="next"

@@ -10,7 +10,7 @@ import { EmptyState } from '../components/EmptyState';
 import { SearchableList } from '../components/list/SearchableList';
 import { Screen } from '../components/Screen';
 import {
-  SyncProblemStrip,
+  SyncProblemBanner,
   SyncStatusButton,
 } from '../components/sync/SyncIndicators';
 import type { PhoneNavigation, SectionScreenProps } from '../navigation/routes';
@@ -28,7 +28,7 @@ export function BookmarksScreen({
       onOpenDrawer={onOpenDrawer}
       headerAction={<SyncStatusButton />}
     >
-      <SyncProblemStrip />
+      <SyncProblemBanner />
       {bookmarks.length > 0 ? (
         <SearchableList
           label={text.search}

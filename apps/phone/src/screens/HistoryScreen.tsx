@@ -13,7 +13,7 @@ import { HistoryList } from '../components/history/HistoryList';
 import { SearchableList } from '../components/list/SearchableList';
 import { Screen } from '../components/Screen';
 import {
-  SyncProblemStrip,
+  SyncProblemBanner,
   SyncStatusButton,
 } from '../components/sync/SyncIndicators';
 import type { SectionScreenProps } from '../navigation/routes';
@@ -29,7 +29,7 @@ export function HistoryScreen({
       onOpenDrawer={onOpenDrawer}
       headerAction={hasEntries ? <ClearAllButton /> : <SyncStatusButton />}
     >
-      <SyncProblemStrip />
+      <SyncProblemBanner />
       {hasEntries ? (
         <SearchableList
           label={strings.phone.history.search}

@@ -47,7 +47,9 @@ export function ImportScreen({
           <>
             <Button
               label={text.viewBookmarks}
-              onPress={() => navigation.popTo('Main', { section: 'bookmarks' })}
+              onPress={() =>
+                navigation.popTo('Sections', { section: 'bookmarks' })
+              }
             />
             <Button
               variant="plain"

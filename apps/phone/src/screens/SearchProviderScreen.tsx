@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement, type Ref } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from 'react-native';
 import { Icon } from '../../../../src/components/shared/Icon';
-import { useAppDispatch, useAppSelector } from '../../../../src/hooks/useStore';
+import { useChooseSetting } from '../../../../src/hooks/useChooseSetting';
+import { useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { selectSearchProvider } from '../../../../src/settings/settingsSelectors';
-import { updateSettings } from '../../../../src/settings/updateSettings';
 import { spacing } from '../../../../src/styles/sizes';
 import { usePalette } from '../../../../src/styles/theme';
 import {
@@ -17,54 +22,83 @@ import { RowGroup } from '../components/Card';
 import { PressableArea } from '../components/PressableArea';
 import { Screen } from '../components/Screen';
 import { ScrollContent } from '../components/ScrollContent';
-import type { PhoneScreenProps } from '../navigation/routes';
 
-export function SearchProviderScreen({
-  navigation,
-}: PhoneScreenProps<'SearchProvider'>): ReactElement {
-  const dispatch = useAppDispatch();
+/** Of the selected row when the screen opens, as a fraction of the window's height. */
+const SELECTED_ROW_POSITION = 0.35;
+
+export function SearchProviderScreen(): ReactElement {
+  const chooseSetting = useChooseSetting();
   const selectedProvider = useAppSelector(selectSearchProvider);
+  const windowHeight = useWindowDimensions().height;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const selectedRowRef = useRef<View>(null);
   const text = strings.phone.providers;
+
+  function scrollToSelectedRow(): void {
+    if (contentRef.current !== null) {
+      selectedRowRef.current?.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, top - windowHeight * SELECTED_ROW_POSITION),
+          animated: false,
+        }),
+      );
+    }
+  }
 
   function renderRow(provider: SearchProvider): ReactElement {
     return (
       <ProviderRow
         key={provider.id}
+        ref={provider === selectedProvider ? selectedRowRef : undefined}
         provider={provider}
         isSelected={provider === selectedProvider}
-        onSelect={() => {
-          dispatch(updateSettings({ searchProviderId: provider.id }));
-          navigation.goBack();
-        }}
+        onSelect={() => chooseSetting({ searchProviderId: provider.id })}
       />
     );
   }
 
   return (
     <Screen title={strings.common.searchWith}>
-      <ScrollContent role="radiogroup" aria-label={strings.common.searchWith}>
-        <RowGroup title={text.everyWatch}>
-          {SEARCH_PROVIDERS.filter(provider => !provider.needsJavaScript).map(
-            renderRow,
-          )}
-        </RowGroup>
-        <RowGroup title={text.needJavaScript} description={text.javaScriptNote}>
-          {SEARCH_PROVIDERS.filter(provider => provider.needsJavaScript).map(
-            renderRow,
-          )}
-        </RowGroup>
+      <ScrollContent
+        ref={scrollViewRef}
+        onContentSizeChange={scrollToSelectedRow}
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          role="radiogroup"
+          aria-label={strings.common.searchWith}
+          style={styles.groups}
+        >
+          <RowGroup title={text.everyWatch}>
+            {SEARCH_PROVIDERS.filter(provider => !provider.needsJavaScript).map(
+              renderRow,
+            )}
+          </RowGroup>
+          <RowGroup
+            title={text.needJavaScript}
+            description={text.javaScriptNote}
+          >
+            {SEARCH_PROVIDERS.filter(provider => provider.needsJavaScript).map(
+              renderRow,
+            )}
+          </RowGroup>
+        </View>
       </ScrollContent>
     </Screen>
   );
 }
 
 interface ProviderRowProps {
+  ref?: Ref<View>;
   provider: SearchProvider;
   isSelected: boolean;
   onSelect(): void;
 }
 
 function ProviderRow({
+  ref,
   provider,
   isSelected,
   onSelect,
@@ -72,6 +106,7 @@ function ProviderRow({
   const colors = usePalette();
   return (
     <PressableArea
+      ref={ref}
       role="radio"
       aria-label={provider.name}
       aria-checked={isSelected}
@@ -96,6 +131,7 @@ function ProviderRow({
 }
 
 const styles = StyleSheet.create({
+  groups: { gap: spacing.lg },
   row: {
     flexDirection: 'row',
     gap: spacing.lg,

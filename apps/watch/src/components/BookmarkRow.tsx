@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import type { Bookmark } from '../../../../src/bookmarks/bookmarksSlice';
 import {
   deleteBookmark,
-  saveBookmark,
   toggleFavorite,
 } from '../../../../src/bookmarks/bookmarkThunks';
 import { Icon } from '../../../../src/components/shared/Icon';
-import { useShowToast } from '../../../../src/components/shared/Toast';
+import { useBookmarkActions } from '../../../../src/hooks/useBookmarkActions';
 import { useAppDispatch } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { watchColors } from '../../../../src/styles/colors';
@@ -20,23 +19,16 @@ export function BookmarkRow({
   bookmark: Bookmark;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { restoreBookmark } = useBookmarkActions();
   const { confirmWrite } = useWriteFeedback();
   const { id, title, url, isFavorite } = bookmark;
   const { common, watch } = strings;
   const host = getDisplayHost(url);
 
-  async function undoDelete(): Promise<void> {
-    const result = await dispatch(saveBookmark(bookmark));
-    if (result !== 'saved') {
-      showToast({ message: common.bookmarkResults[result] });
-    }
-  }
-
   function handleDelete(): void {
     confirmWrite(dispatch(deleteBookmark(id)), {
       message: common.bookmarkDeleted,
-      action: { label: common.undo, onPress: undoDelete },
+      action: { label: common.undo, onPress: () => restoreBookmark(bookmark) },
     });
   }
 

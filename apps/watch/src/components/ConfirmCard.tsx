@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import type { IconName } from '../../../../src/components/shared/Icon';
 import { strings } from '../../../../src/localization/strings';
 import { watchColors } from '../../../../src/styles/colors';
-import { spacing } from '../../../../src/styles/sizes';
 import { textStyles } from '../styles/textStyles';
+import { ButtonPair } from './ButtonPair';
 import { MessageCard } from './MessageCard';
 import { RoundButton } from './RoundButton';
 
@@ -36,7 +36,7 @@ export function ConfirmCard({
           {warning}
         </Text>
       ) : null}
-      <View style={styles.buttons}>
+      <ButtonPair>
         <RoundButton
           icon="close"
           label={strings.common.cancel}
@@ -48,12 +48,11 @@ export function ConfirmCard({
           variant="danger"
           onPress={onConfirm}
         />
-      </View>
+      </ButtonPair>
     </MessageCard>
   );
 }
 
 const styles = StyleSheet.create({
   warning: { color: watchColors.onWarningContainer, fontWeight: '500' },
-  buttons: { flexDirection: 'row', gap: spacing.lg, marginTop: spacing.xs },
 });

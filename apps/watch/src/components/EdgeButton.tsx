@@ -44,7 +44,7 @@ export function EdgeButton({
   onPress,
 }: EdgeButtonProps): ReactElement {
   const screen = useScreenShape();
-  const colors = buttonColors[variant];
+  const colors = buttonColors[isDisabled ? 'neutral' : variant];
   const width = screen.isRound
     ? getCurvedWidth(height, screen.width)
     : screen.width - 2 * spacing.xl;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { addBookmark } from '../../../../src/bookmarks/bookmarkThunks';
-import { useShowToast } from '../../../../src/components/shared/Toast';
 import { formatTime } from '../../../../src/history/groupByDay';
 import type { HistoryEntry } from '../../../../src/history/historySlice';
 import {
   deleteHistoryEntry,
   restoreHistoryEntry,
 } from '../../../../src/history/historyThunks';
+import { useBookmarkActions } from '../../../../src/hooks/useBookmarkActions';
 import { useAppDispatch } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { getSearchQuery } from '../../../../src/url/getSearchQuery';
@@ -15,14 +14,9 @@ import { PageRow } from './PageRow';
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { bookmarkPage } = useBookmarkActions();
   const { confirmWrite } = useWriteFeedback();
   const { common, watch } = strings;
-
-  async function handleBookmark(): Promise<void> {
-    const result = await dispatch(addBookmark(entry));
-    showToast({ message: common.bookmarkResults[result] });
-  }
 
   function handleDelete(): void {
     confirmWrite(dispatch(deleteHistoryEntry(entry.id)), {
@@ -44,7 +38,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
           label: watch.bookmarkAction,
           icon: 'bookmark-plus',
           variant: 'primary',
-          onPress: handleBookmark,
+          onPress: () => bookmarkPage(entry),
         },
         {
           label: common.delete,

@@ -1,5 +1,5 @@
-import type { FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../src/styles/sizes';
@@ -16,15 +16,19 @@ type RoundListProps<Item> = Pick<
   title: string;
   /** An `EdgeButton` that ends the list at the bottom of the screen. */
   footer?: ReactElement;
+  /** The row that the list centres when it opens. */
+  initialIndex?: number;
 };
 
 /** A full-screen list under the clock and `title`. It also suits a rectangle. */
 export function RoundList<Item>({
   title,
   footer,
+  initialIndex,
   ...listProps
 }: RoundListProps<Item>): ReactElement {
   const { height, isRound } = useScreenShape();
+  const listRef = useRef<FlashListRef<Item>>(null);
   const position = useScrollPosition();
   const headerHeight = useSharedValue(0);
   const geometry = useMemo(
@@ -37,11 +41,22 @@ export function RoundList<Item>({
     justifyContent: 'flex-end',
   } as const;
 
+  function centerInitialRow(): void {
+    if (initialIndex !== undefined) {
+      listRef.current?.scrollToIndex({
+        index: initialIndex,
+        viewPosition: 0.5,
+      });
+    }
+  }
+
   return (
     <ListGeometryContext value={geometry}>
       <WatchList
         {...listProps}
+        ref={listRef}
         testID="list"
+        onLoad={centerInitialRow}
         position={position}
         CellRendererComponent={isRound ? RoundListCell : undefined}
         ListHeaderComponent={

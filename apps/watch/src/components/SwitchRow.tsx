@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ToggleSwitch } from '../../../../src/components/shared/ToggleSwitch';
+import { SwitchIndicator } from '../../../../src/components/shared/SwitchIndicator';
 import { ListRow, type ListRowProps } from './ListRow';
 
 export function SwitchRow({
@@ -11,7 +11,7 @@ export function SwitchRow({
       {...rowProps}
       role="switch"
       aria-checked={isOn}
-      trailing={<ToggleSwitch isOn={isOn} size="small" />}
+      trailing={<SwitchIndicator isOn={isOn} size="small" />}
     />
   );
 }

@@ -15,7 +15,7 @@ import { watchColors } from '../../../../src/styles/colors';
 import { TRANSITION_DURATION_MS } from '../../../../src/styles/sizes';
 import { selectComplicationFavorite } from '../complication/selectComplicationFavorite';
 import type { ComplicationTap } from '../complication/useComplicationTap';
-import { TextEntryProvider } from '../components/keyboard/useTextEntry';
+import { TextEntryProvider } from '../components/keyboard/TextEntryProvider';
 import { AccountScreen } from '../screens/AccountScreen';
 import { BookmarksScreen } from '../screens/BookmarksScreen';
 import { BrowserScreen } from '../screens/BrowserScreen';

@@ -10,8 +10,9 @@ import {
   selectAccountEmail,
   selectSyncSummary,
 } from '../../../../src/sync/syncSelectors';
+import { ButtonPair } from '../components/ButtonPair';
 import { MessageCard } from '../components/MessageCard';
-import { PillButton } from '../components/PillButton';
+import { RoundButton } from '../components/RoundButton';
 import { WatchScreen } from '../components/WatchScreen';
 import type { WatchScreenProps } from '../navigation/routes';
 import { SYNC_STATUS_ICONS } from '../styles/syncStatusIcons';
@@ -29,55 +30,86 @@ export function AccountScreen({
     isSyncAvailable,
   );
   const { account, common, watch } = strings;
-  const hasAccount = summary.accountStatus !== 'signedOut';
-  const canSignIn = isSyncAvailable && !hasAccount;
   const openSignIn = () => navigation.navigate('SignIn');
-
-  const signInAction = { label: account.signIn, onPress: openSignIn };
-  const signOutAction = {
-    label: account.signOut,
-    variant: 'neutral',
-    onPress: () => navigation.navigate('SignOut'),
+  const openSignOut = () => navigation.navigate('SignOut');
+  const textProps = { title, message: details.join('\n') };
+  const iconProps = {
+    icon: SYNC_STATUS_ICONS[summary.status],
+    tone: summary.status === 'error' ? 'danger' : 'accent',
   } as const;
-  const signedOutAction = canSignIn ? signInAction : undefined;
-
-  return (
-    <WatchScreen>
-      <MessageCard
-        icon={SYNC_STATUS_ICONS[summary.status]}
-        tone={summary.status === 'error' ? 'danger' : 'accent'}
-        title={title}
-        message={details.join('\n')}
-        action={hasAccount ? signOutAction : signedOutAction}
-      >
-        {canSignIn && (
-          <Text style={textStyles.caption}>{watch.createAccountHint}</Text>
-        )}
-        {canRetry && (
-          <PillButton
-            label={common.retry}
-            onPress={() => dispatch(retrySync())}
-            style={styles.button}
-          />
-        )}
-        {isSyncAvailable && summary.accountStatus === 'expired' && (
-          <PillButton
-            label={account.signInAgain}
-            onPress={openSignIn}
-            style={styles.button}
-          />
-        )}
-        {email !== null && (
-          <Text numberOfLines={2} style={[textStyles.caption, styles.email]}>
-            {email}
-          </Text>
-        )}
-      </MessageCard>
-    </WatchScreen>
+  const emailText = (
+    <Text numberOfLines={1} style={[textStyles.caption, styles.email]}>
+      {email}
+    </Text>
   );
+  const signOutButton = (
+    <RoundButton icon="logout" label={account.signOut} onPress={openSignOut} />
+  );
+
+  // A state with two buttons omits the icon, so that both fit a 192 dp circle.
+  function renderCard(): ReactElement {
+    if (summary.accountStatus === 'signedOut') {
+      return isSyncAvailable ? (
+        <MessageCard
+          {...iconProps}
+          {...textProps}
+          action={{ label: account.signIn, onPress: openSignIn }}
+        >
+          <Text style={textStyles.caption}>{watch.createAccountHint}</Text>
+        </MessageCard>
+      ) : (
+        <MessageCard {...iconProps} {...textProps} />
+      );
+    }
+    if (isSyncAvailable && summary.accountStatus === 'expired') {
+      return (
+        <MessageCard {...textProps}>
+          <ButtonPair>
+            {signOutButton}
+            <RoundButton
+              icon="login"
+              label={account.signIn}
+              variant="primary"
+              onPress={openSignIn}
+            />
+          </ButtonPair>
+        </MessageCard>
+      );
+    }
+    if (canRetry) {
+      return (
+        <MessageCard {...textProps}>
+          {emailText}
+          <ButtonPair>
+            {signOutButton}
+            <RoundButton
+              icon="refresh"
+              label={common.retry}
+              variant="primary"
+              onPress={() => dispatch(retrySync())}
+            />
+          </ButtonPair>
+        </MessageCard>
+      );
+    }
+    return (
+      <MessageCard
+        {...iconProps}
+        {...textProps}
+        action={{
+          label: account.signOut,
+          variant: 'neutral',
+          onPress: openSignOut,
+        }}
+      >
+        {emailText}
+      </MessageCard>
+    );
+  }
+
+  return <WatchScreen>{renderCard()}</WatchScreen>;
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'stretch', marginVertical: 2 },
   email: { maxWidth: '100%', color: watchColors.text },
 });

@@ -15,11 +15,11 @@ export function ClearHistoryScreen({
   const hasAccount = useAppSelector(selectAccountStatus) !== 'signedOut';
   const { confirmWrite } = useWriteFeedback();
   const { common, watch } = strings;
-  const close = () => navigation.popTo('History');
+  const closeQuestion = () => navigation.popTo('History');
 
   function handleConfirm(): void {
     confirmWrite(dispatch(clearHistory()), { message: common.historyCleared });
-    close();
+    closeQuestion();
   }
 
   return (
@@ -34,7 +34,7 @@ export function ClearHistoryScreen({
         confirmLabel={common.clearAll}
         confirmIcon="delete"
         onConfirm={handleConfirm}
-        onCancel={close}
+        onCancel={closeQuestion}
       />
     </WatchScreen>
   );

@@ -1,9 +1,9 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import dayjs from 'dayjs';
 import { useMemo, type ReactElement } from 'react';
 import { groupByDay } from '../../../../src/history/groupByDay';
 import { selectHistory } from '../../../../src/history/historySelectors';
 import type { HistoryEntry } from '../../../../src/history/historySlice';
+import { useEndOfToday } from '../../../../src/hooks/useEndOfToday';
 import { useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { selectSettings } from '../../../../src/settings/settingsSelectors';
@@ -15,7 +15,6 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { SectionHeader } from '../components/SectionHeader';
 import { SwipeRowGroup } from '../components/SwipeRow';
 import { WatchScreen } from '../components/WatchScreen';
-import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import type { WatchScreenProps } from '../navigation/routes';
 
 /** A day's title, or one of its entries. */
@@ -33,7 +32,7 @@ export function HistoryScreen({
 }: WatchScreenProps<'History'>): ReactElement {
   const entries = useAppSelector(selectHistory);
   const { historyEnabled } = useAppSelector(selectSettings);
-  const endOfToday = dayjs(useCurrentMinute()).endOf('day').valueOf();
+  const endOfToday = useEndOfToday();
   const items = useMemo(
     () =>
       groupByDay(entries, endOfToday).flatMap(day => [

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useChooseSetting } from '../../../../src/hooks/useChooseSetting';
 import { useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { useWatchServices } from '../../../../src/services/ServicesContext';
@@ -11,7 +12,6 @@ import { MenuList } from '../components/MenuList';
 import { RadioRow } from '../components/RadioRow';
 import { SectionHeader } from '../components/SectionHeader';
 import { WatchScreen } from '../components/WatchScreen';
-import { useChooseSetting } from '../hooks/useChooseSetting';
 
 export function SearchProviderScreen(): ReactElement {
   const selectedId = useAppSelector(selectSearchProvider).id;
@@ -47,7 +47,11 @@ export function SearchProviderScreen(): ReactElement {
 
   return (
     <WatchScreen>
-      <MenuList title={strings.common.searchWith} rows={rows} />
+      <MenuList
+        title={strings.common.searchWith}
+        rows={rows}
+        initialKey={selectedId}
+      />
     </WatchScreen>
   );
 }

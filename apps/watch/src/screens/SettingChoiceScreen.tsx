@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { selectTopFavorite } from '../../../../src/bookmarks/bookmarkSelectors';
+import { useChooseSetting } from '../../../../src/hooks/useChooseSetting';
 import { useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { selectSettings } from '../../../../src/settings/settingsSelectors';
@@ -13,7 +14,6 @@ import { watchColors } from '../../../../src/styles/colors';
 import { MenuList } from '../components/MenuList';
 import { RadioRow } from '../components/RadioRow';
 import { WatchScreen } from '../components/WatchScreen';
-import { useChooseSetting } from '../hooks/useChooseSetting';
 import type { WatchScreenProps } from '../navigation/routes';
 
 const SAMPLE_FONT_SIZE = 14;

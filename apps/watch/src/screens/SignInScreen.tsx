@@ -2,10 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { signIn } from '../../../../src/account/accountThunks';
 import type { AccountError } from '../../../../src/account/classifyAccountError';
 import { useShowToast } from '../../../../src/components/shared/Toast';
+import { useCloseScreen } from '../../../../src/hooks/useCloseScreen';
+import { useIsOtherAccount } from '../../../../src/hooks/useIsOtherAccount';
 import { useAppDispatch, useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { selectAccountEmail } from '../../../../src/sync/syncSelectors';
 import { ConfirmCard } from '../components/ConfirmCard';
+import { DiscardTextCard } from '../components/DiscardTextCard';
 import { LoadingIndicator } from '../components/LoadingIndicator';
 import { MessageCard } from '../components/MessageCard';
 import { SignInForm } from '../components/SignInForm';
@@ -13,13 +16,14 @@ import { WatchScreen } from '../components/WatchScreen';
 import type { WatchScreenProps } from '../navigation/routes';
 
 type SignInStep =
-  | { kind: 'form' | 'confirmSwitch' | 'submitting' }
+  | { kind: 'form' | 'confirmDiscard' | 'confirmSwitch' | 'submitting' }
   | { kind: 'failed'; error: AccountError };
 
 export function SignInScreen({
   navigation,
 }: WatchScreenProps<'SignIn'>): ReactElement {
   const dispatch = useAppDispatch();
+  const closeScreen = useCloseScreen();
   const showToast = useShowToast();
   // Not null after a forced sign-out, which keeps that account's data.
   const previousEmail = useAppSelector(selectAccountEmail);
@@ -30,9 +34,9 @@ export function SignInScreen({
   const [step, setStep] = useState<SignInStep>({ kind: 'form' });
   const { account, common, watch } = strings;
   const showForm = () => setStep({ kind: 'form' });
-  const isOtherAccount =
-    previousEmail !== null &&
-    previousEmail.toLowerCase() !== credentials.email.toLowerCase();
+  const isOtherAccount = useIsOtherAccount(credentials.email);
+  const hasTypedText =
+    credentials.email !== (previousEmail ?? '') || credentials.password !== '';
 
   async function submitCredentials(): Promise<void> {
     setStep({ kind: 'submitting' });
@@ -42,7 +46,7 @@ export function SignInScreen({
     if (!navigation.isFocused()) {
       showToast({ message });
     } else if (result === 'success') {
-      navigation.goBack();
+      closeScreen();
     } else {
       setStep({ kind: 'failed', error: result });
     }
@@ -51,7 +55,11 @@ export function SignInScreen({
   switch (step.kind) {
     case 'form':
       return (
-        <WatchScreen>
+        <WatchScreen
+          onBack={
+            hasTypedText ? () => setStep({ kind: 'confirmDiscard' }) : undefined
+          }
+        >
           <SignInForm
             credentials={credentials}
             onChange={setCredentials}
@@ -63,12 +71,18 @@ export function SignInScreen({
           />
         </WatchScreen>
       );
+    case 'confirmDiscard':
+      return (
+        <WatchScreen onBack={showForm}>
+          <DiscardTextCard onConfirm={closeScreen} onCancel={showForm} />
+        </WatchScreen>
+      );
     case 'confirmSwitch':
       return (
         <WatchScreen onBack={showForm}>
           <ConfirmCard
             question={watch.switchAccountQuestion}
-            warning={account.otherAccountWarning}
+            warning={watch.switchAccountWarning}
             confirmLabel={account.signIn}
             confirmIcon="login"
             onConfirm={submitCredentials}

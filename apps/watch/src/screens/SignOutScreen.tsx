@@ -14,11 +14,12 @@ export function SignOutScreen({
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const unsentChangeCount = useAppSelector(selectUnsentChangeCount);
+  const hasUnsentChanges = unsentChangeCount > 0;
   const { account, watch } = strings;
-  const close = () => navigation.popTo('Account');
+  const closeQuestion = () => navigation.popTo('Account');
 
   async function handleConfirm(): Promise<void> {
-    close();
+    closeQuestion();
     const result = await dispatch(signOut());
     showToast({
       message: result === 'success' ? watch.signedOut : account.errors[result],
@@ -29,16 +30,18 @@ export function SignOutScreen({
     <WatchScreen>
       <ConfirmCard
         question={account.signOutQuestion}
+        message={
+          hasUnsentChanges ? watch.shortSignOutMessage : account.signOutMessage
+        }
         warning={
-          unsentChangeCount > 0
+          hasUnsentChanges
             ? account.describeUnsentWarning(unsentChangeCount)
             : undefined
         }
-        message={account.signOutMessage}
         confirmLabel={account.signOut}
         confirmIcon="logout"
         onConfirm={handleConfirm}
-        onCancel={close}
+        onCancel={closeQuestion}
       />
     </WatchScreen>
   );

@@ -4,24 +4,22 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
+import { useCloseScreen } from '../../../../src/hooks/useCloseScreen';
 import {
   createEditorState,
   getText,
 } from '../../../../src/keyboard/editorState';
 import { createKeyboardStore } from '../../../../src/keyboard/keyboardStore';
-import { strings } from '../../../../src/localization/strings';
-import { ConfirmCard } from '../components/ConfirmCard';
+import { DiscardTextCard } from '../components/DiscardTextCard';
 import { CustomKeyboard } from '../components/keyboard/CustomKeyboard';
 import { SystemTextInput } from '../components/keyboard/SystemTextInput';
 import { useTextEntrySession } from '../components/keyboard/TextEntryProvider';
 import type { TextEntrySession } from '../components/keyboard/textEntryRequest';
 import { WatchScreen } from '../components/WatchScreen';
-import type { WatchScreenProps } from '../navigation/routes';
 
-export function TextEntryScreen({
-  navigation,
-}: WatchScreenProps<'TextEntry'>): ReactElement {
+export function TextEntryScreen(): ReactElement {
   const session = useTextEntrySession();
+  const closeScreen = useCloseScreen();
   const {
     kind,
     label,
@@ -40,15 +38,6 @@ export function TextEntryScreen({
   const canSubmit = useSyncExternalStore(store.subscribe, () =>
     isSubmittable(getText(store.getState().editor), session),
   );
-
-  /** Returns false during the closing transition, when the screen still receives taps. */
-  const closeScreen = useCallback(() => {
-    const isOpen = navigation.isFocused();
-    if (isOpen) {
-      navigation.goBack();
-    }
-    return isOpen;
-  }, [navigation]);
 
   const submitText = useCallback(() => {
     const text = getText(store.getState().editor);
@@ -75,13 +64,7 @@ export function TextEntryScreen({
   if (isAskingToDiscard) {
     return (
       <WatchScreen onBack={keepText}>
-        <ConfirmCard
-          question={strings.keyboard.discardQuestion}
-          confirmLabel={strings.keyboard.discard}
-          confirmIcon="delete"
-          onConfirm={closeScreen}
-          onCancel={keepText}
-        />
+        <DiscardTextCard onConfirm={closeScreen} onCancel={keepText} />
       </WatchScreen>
     );
   }

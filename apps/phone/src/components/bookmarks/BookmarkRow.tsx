@@ -44,7 +44,7 @@ export const BookmarkRow = memo(function BookmarkRowView({
   function moveTo(index: number): void {
     dispatch(moveBookmark(bookmark.id, index));
     AccessibilityInfo.announceForAccessibility(
-      strings.phone.bookmarks.moved(index + 1, groupSize),
+      strings.phone.bookmarks.describeMove(index + 1, groupSize),
     );
   }
 
@@ -92,7 +92,7 @@ export function BookmarkRowContent({
       <IconButton
         icon={isFavorite ? 'star' : 'star-outline'}
         color={isFavorite ? 'star' : 'secondaryText'}
-        label={strings.phone.actionOnPage(
+        label={strings.phone.describePageAction(
           isFavorite
             ? strings.common.removeFavorite
             : strings.common.addFavorite,

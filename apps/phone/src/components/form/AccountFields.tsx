@@ -7,7 +7,7 @@ import {
   validatePassword,
 } from '../../../../../src/account/validateCredentials';
 import { strings } from '../../../../../src/localization/strings';
-import { StatusStrip } from '../StatusStrip';
+import { AlertBanner } from '../AlertBanner';
 import { FormField, type FormFieldProps } from './FormField';
 
 type AccountFieldProps<Values extends FieldValues> = Omit<
@@ -61,7 +61,7 @@ export function RequestError({
   message: string | undefined;
 }): ReactElement | null {
   return message ? (
-    <StatusStrip
+    <AlertBanner
       severity="error"
       icon="alert-circle-outline"
       message={message}

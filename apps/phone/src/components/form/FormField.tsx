@@ -6,6 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../../../../src/hooks/useAnnouncement';
 import { strings } from '../../../../../src/localization/strings';
 import {
   MIN_TOUCH_SIZE,
@@ -16,7 +17,6 @@ import {
   createThemedStyles,
   usePalette,
 } from '../../../../../src/styles/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useRevealField } from './FormContent';

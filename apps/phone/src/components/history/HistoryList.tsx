@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { groupByDay } from '../../../../../src/history/groupByDay';
 import type { HistoryEntry } from '../../../../../src/history/historySlice';
-import { useEndOfToday } from '../../hooks/useEndOfToday';
+import { useEndOfToday } from '../../../../../src/hooks/useEndOfToday';
 import { GroupedList } from '../list/GroupedList';
 import { createListItems, type ListItem } from '../list/listItems';
 import type { MatchListProps } from '../list/SearchableList';

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { selectBookmarksByUrl } from '../../../../../src/bookmarks/bookmarkSelectors';
-import { addBookmark } from '../../../../../src/bookmarks/bookmarkThunks';
 import { useShowToast } from '../../../../../src/components/shared/Toast';
 import { formatTime } from '../../../../../src/history/groupByDay';
 import type { HistoryEntry } from '../../../../../src/history/historySlice';
@@ -8,6 +7,7 @@ import {
   deleteHistoryEntry,
   restoreHistoryEntry,
 } from '../../../../../src/history/historyThunks';
+import { useBookmarkActions } from '../../../../../src/hooks/useBookmarkActions';
 import {
   useAppDispatch,
   useAppSelector,
@@ -29,17 +29,13 @@ export const HistoryRow = memo(function HistoryRowView({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const { bookmarkPage } = useBookmarkActions();
   const openInBrowser = useOpenInBrowser();
   const { value: entry, indexInGroup, groupSize } = item;
   const isBookmarked = useAppSelector(state =>
     selectBookmarksByUrl(state).has(entry.url),
   );
   const title = getSearchQuery(entry.url) ?? entry.title;
-
-  async function saveAsBookmark(): Promise<void> {
-    const result = await dispatch(addBookmark(entry));
-    showToast({ message: strings.common.bookmarkResults[result] });
-  }
 
   async function deleteEntry(): Promise<void> {
     const isStored = await dispatch(deleteHistoryEntry(entry.id));
@@ -74,11 +70,11 @@ export const HistoryRow = memo(function HistoryRowView({
           <IconButton
             icon={isBookmarked ? 'bookmark-check' : 'bookmark-plus-outline'}
             color={isBookmarked ? 'success' : 'accent'}
-            label={strings.phone.actionOnPage(
+            label={strings.phone.describePageAction(
               isBookmarked ? text.bookmarked : text.saveAsBookmark,
               title,
             )}
-            onPress={saveAsBookmark}
+            onPress={() => bookmarkPage(entry)}
           />
         </PageRow>
       </SwipeToDelete>

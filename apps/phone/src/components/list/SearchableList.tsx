@@ -46,7 +46,7 @@ export function SearchableList<Value extends PageLink>({
           icon="magnify"
           color="accent"
           title={strings.phone.search.noResultsTitle}
-          message={strings.phone.search.noResults(searchQuery)}
+          message={strings.phone.search.describeNoResults(searchQuery)}
         />
       )}
     </>

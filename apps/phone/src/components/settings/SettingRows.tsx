@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../../../src/components/shared/Icon';
-import { ToggleSwitch } from '../../../../../src/components/shared/ToggleSwitch';
+import { SwitchIndicator } from '../../../../../src/components/shared/SwitchIndicator';
 import { strings } from '../../../../../src/localization/strings';
 import { spacing } from '../../../../../src/styles/sizes';
 import { usePalette } from '../../../../../src/styles/theme';
@@ -108,7 +108,7 @@ export function SwitchRow({
       style={styles.row}
     >
       <RowLabel {...label} />
-      <ToggleSwitch isOn={isOn} />
+      <SwitchIndicator isOn={isOn} />
     </PressableArea>
   );
 }

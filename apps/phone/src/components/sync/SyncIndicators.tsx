@@ -13,7 +13,7 @@ import { useSyncDescription } from '../../hooks/useSyncDescription';
 import type { PhoneNavigation } from '../../navigation/routes';
 import { IconButton } from '../IconButton';
 import { LinkRow } from '../settings/SettingRows';
-import { StatusStrip, type StatusStripProps } from '../StatusStrip';
+import { AlertBanner, type AlertBannerProps } from '../AlertBanner';
 
 /** The header's icon, which opens the account screen. */
 export function SyncStatusButton(): ReactElement {
@@ -43,18 +43,18 @@ export function SyncStatusRow({ onPress }: { onPress(): void }): ReactElement {
 }
 
 /** Shows above a list while an account's changes cannot sync. */
-export function SyncProblemStrip(): ReactElement | null {
+export function SyncProblemBanner(): ReactElement | null {
   const props = useSyncProblem();
   return (
     props && (
       <View style={styles.container}>
-        <StatusStrip {...props} />
+        <AlertBanner {...props} />
       </View>
     )
   );
 }
 
-function useSyncProblem(): StatusStripProps | null {
+function useSyncProblem(): AlertBannerProps | null {
   const navigation = useNavigation<PhoneNavigation>();
   const dispatch = useAppDispatch();
   const { status, accountStatus, unsentChangeCount } =

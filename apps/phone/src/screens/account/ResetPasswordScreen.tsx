@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { resetPassword } from '../../../../../src/account/accountThunks';
+import { useCloseScreen } from '../../../../../src/hooks/useCloseScreen';
 import { strings } from '../../../../../src/localization/strings';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -12,9 +13,9 @@ import { useAccountForm } from '../../hooks/useAccountForm';
 import type { PhoneScreenProps } from '../../navigation/routes';
 
 export function ResetPasswordScreen({
-  navigation,
   route,
 }: PhoneScreenProps<'ResetPassword'>): ReactElement {
+  const closeScreen = useCloseScreen();
   const [recipient, setRecipient] = useState<string | null>(null);
   const text = strings.phone.account;
   const form = useAccountForm<{ email: string }>({
@@ -54,7 +55,7 @@ export function ResetPasswordScreen({
           title={text.resetSentTitle}
           message={strings.account.describeResetLink(recipient)}
         >
-          <Button label={text.backToSignIn} onPress={navigation.goBack} />
+          <Button label={text.backToSignIn} onPress={closeScreen} />
         </EmptyState>
       )}
     </Screen>

@@ -4,6 +4,7 @@ import {
   signIn,
   type Credentials,
 } from '../../../../../src/account/accountThunks';
+import { useIsOtherAccount } from '../../../../../src/hooks/useIsOtherAccount';
 import { useAppSelector } from '../../../../../src/hooks/useStore';
 import { strings } from '../../../../../src/localization/strings';
 import { selectAccountEmail } from '../../../../../src/sync/syncSelectors';
@@ -16,7 +17,7 @@ import {
 } from '../../components/form/AccountFields';
 import { FormContent } from '../../components/form/FormContent';
 import { Screen } from '../../components/Screen';
-import { StatusStrip } from '../../components/StatusStrip';
+import { AlertBanner } from '../../components/AlertBanner';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useFinishAccountStep } from '../../hooks/useFinishAccountStep';
 import type { PhoneScreenProps } from '../../navigation/routes';
@@ -34,9 +35,7 @@ export function SignInScreen({
   });
   const { control } = form;
   const email = useWatch({ control, name: 'email' });
-  const isOtherAccount =
-    previousEmail !== null &&
-    email.trim().toLowerCase() !== previousEmail.toLowerCase();
+  const isOtherAccount = useIsOtherAccount(email);
 
   return (
     <Screen title={strings.account.signIn}>
@@ -49,7 +48,7 @@ export function SignInScreen({
             onSubmitEditing={() => form.setFocus('password')}
           />
           {isOtherAccount && (
-            <StatusStrip
+            <AlertBanner
               severity="warning"
               icon="alert-outline"
               message={strings.account.otherAccountWarning}

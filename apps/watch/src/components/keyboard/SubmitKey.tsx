@@ -18,7 +18,6 @@ export const SubmitKey = memo(function SubmitKeyContent({
   return (
     <EdgeButton
       label={kind === 'address' ? strings.keyboard.go : strings.keyboard.done}
-      variant={props.isDisabled ? 'neutral' : 'primary'}
       style={styles.key}
       {...props}
     />

@@ -1,11 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  Text,
-  type StyleProp,
-  type TextStyle,
-} from 'react-native';
+import { type ReactElement } from 'react';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { useAnnouncement } from '../../../../../src/hooks/useAnnouncement';
 import { watchColors } from '../../../../../src/styles/colors';
 
 interface ValidationMessageProps {
@@ -19,9 +14,7 @@ export function ValidationMessage({
   style,
   ...textProps
 }: ValidationMessageProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Text role="alert" style={[style, styles.message]} {...textProps}>

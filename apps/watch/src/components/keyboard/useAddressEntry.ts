@@ -24,7 +24,7 @@ export function useAddressEntry(): OpenAddressEntry {
 
       openTextEntry({
         kind: 'address',
-        label: strings.keyboard.addressLabel,
+        label: strings.watch.searchOrAddress,
         initialText,
         validate(text) {
           const input = classifyText(text);

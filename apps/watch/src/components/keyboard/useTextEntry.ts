@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useAppStore } from '../../../../../src/hooks/useStore';
 import { useWatchServices } from '../../../../../src/services/ServicesContext';
 import { selectSettings } from '../../../../../src/settings/settingsSelectors';
@@ -6,15 +6,14 @@ import { useWatchNavigation } from '../../navigation/routes';
 import { useTextEntrySessionRef } from './TextEntryProvider';
 import type { TextEntryRequest, TextEntrySession } from './textEntryRequest';
 
-export { TextEntryProvider } from './TextEntryProvider';
-export type { TextEntryRequest } from './textEntryRequest';
-
 /** Returns the function that asks the user for text, on the keyboard of their choice. */
 export function useTextEntry(): (request: TextEntryRequest) => void {
   const navigation = useWatchNavigation();
   const sessionRef = useTextEntrySessionRef();
   const store = useAppStore();
   const { systemKeyboard } = useWatchServices();
+  // A double tap would stack two system keyboards.
+  const isSystemKeyboardOpen = useRef(false);
 
   return useCallback(
     request => {
@@ -52,9 +51,13 @@ export function useTextEntry(): (request: TextEntryRequest) => void {
       } else if (request.initialText) {
         // RemoteInput always starts empty, so it cannot edit existing text.
         openScreen({ inputMethod: 'customKeyboard' });
-      } else {
+      } else if (!isSystemKeyboardOpen.current) {
+        isSystemKeyboardOpen.current = true;
         systemKeyboard
           .requestText(request.label)
+          .finally(() => {
+            isSystemKeyboardOpen.current = false;
+          })
           .then(submitSystemText, () =>
             openScreen({ inputMethod: 'textInput' }),
           );

@@ -4,22 +4,19 @@ import { AppState } from 'react-native';
 
 /** The last millisecond of the current day. It changes at midnight. */
 export function useEndOfToday(): number {
-  const [endOfToday, setEndOfToday] = useState(getEndOfToday);
+  const [now, setNow] = useState(Date.now);
+  const endOfToday = dayjs(now).endOf('day').valueOf();
 
   useEffect(() => {
-    const updateDay = () => setEndOfToday(getEndOfToday());
-    const timer = setTimeout(updateDay, endOfToday + 1000 - Date.now());
+    const updateNow = () => setNow(Date.now());
+    const timer = setTimeout(updateNow, endOfToday + 1 - now);
     // Timers pause in the background.
-    const subscription = AppState.addEventListener('change', updateDay);
+    const subscription = AppState.addEventListener('change', updateNow);
     return () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [endOfToday]);
+  }, [now, endOfToday]);
 
   return endOfToday;
-}
-
-function getEndOfToday(): number {
-  return dayjs().endOf('day').valueOf();
 }

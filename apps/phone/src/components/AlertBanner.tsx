@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../../../src/components/shared/Icon';
+import { useAnnouncement } from '../../../../src/hooks/useAnnouncement';
 import { radii, spacing } from '../../../../src/styles/sizes';
 import { usePalette } from '../../../../src/styles/theme';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
 
@@ -12,24 +12,24 @@ const SEVERITY_COLORS = {
   error: { fill: 'dangerContainer', content: 'onDangerContainer' },
 } as const;
 
-export interface StatusStripProps {
+export interface AlertBannerProps {
   severity: keyof typeof SEVERITY_COLORS;
   icon: IconName;
   message: string;
   action?: { label: string; onPress(): void };
 }
 
-export function StatusStrip({
+export function AlertBanner({
   severity,
   icon,
   message,
   action,
-}: StatusStripProps): ReactElement {
+}: AlertBannerProps): ReactElement {
   const colors = usePalette();
   const { fill, content } = SEVERITY_COLORS[severity];
   useAnnouncement(message);
   return (
-    <View style={[styles.strip, { backgroundColor: colors[fill] }]}>
+    <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={20} color={colors[content]} />
       <AppText
         role="alert"
@@ -51,7 +51,7 @@ export function StatusStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  banner: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.md,

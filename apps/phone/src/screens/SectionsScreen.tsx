@@ -16,10 +16,10 @@ const SECTION_SCREENS = {
 };
 
 /** The stack's first screen: the drawer and the section that it selects. */
-export function MainScreen({
+export function SectionsScreen({
   navigation,
   route,
-}: PhoneScreenProps<'Main'>): ReactElement {
+}: PhoneScreenProps<'Sections'>): ReactElement {
   const { section } = route.params;
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const SectionScreen = SECTION_SCREENS[section];

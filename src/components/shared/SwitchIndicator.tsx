@@ -14,16 +14,16 @@ const DIMENSIONS = {
 };
 const OFF_THUMB_SCALE = 0.7;
 
-interface ToggleSwitchProps {
+interface SwitchIndicatorProps {
   isOn: boolean;
   size?: keyof typeof DIMENSIONS;
 }
 
 /** Draws a switch. The row around it has the role and takes the press. */
-export function ToggleSwitch({
+export function SwitchIndicator({
   isOn,
   size = 'regular',
-}: ToggleSwitchProps): ReactElement {
+}: SwitchIndicatorProps): ReactElement {
   const colors = usePalette();
   const { width, height, thumbSize } = DIMENSIONS[size];
 
