@@ -9,6 +9,7 @@ import {
 } from '../phone/phoneActions';
 import { expect, test, type Phone } from '../support/fixtures';
 import { getPoint } from '../support/Touchscreen';
+import { stallStorageReads, throwUncaughtException } from './deviceStates';
 
 const DAY_MS = 86_400_000;
 const bookmarks = [
@@ -203,18 +204,21 @@ test('storage failures', async ({ openPhone, captureScreenshot }) => {
 });
 
 test('start-up', async ({ openPhone, captureScreenshot }) => {
-  const loadingPhone = await openPhone({
-    preparePage: page =>
-      page.addInitScript(() => {
-        // Storage reads never complete.
-        Object.assign(IDBObjectStore.prototype, {
-          get: () => new Promise(() => {}),
-        });
-      }),
-  });
+  const loadingPhone = await openPhone({ preparePage: stallStorageReads });
   await captureScreenshot(loadingPhone, 'phone-loading');
   const outdatedPhone = await openPhone({
     storageEntries: { formatVersion: '999' },
   });
   await captureScreenshot(outdatedPhone, 'phone-recovery-newer-format');
+});
+
+test('uncaught exception', async ({
+  openPhone,
+  pageErrors,
+  captureScreenshot,
+}) => {
+  const phone = await openPhone();
+  await expect(phone.getButton('Add bookmark')).toBeVisible();
+  await throwUncaughtException(phone, pageErrors);
+  await captureScreenshot(phone, 'phone-recovery-exception');
 });

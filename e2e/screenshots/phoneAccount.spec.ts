@@ -1,22 +1,7 @@
-import type { AccountStatus, SyncProgress } from '../../src/sync/syncSlice';
-import { createPages, getInput } from '../phone/phoneActions';
-import { test, type DeviceOptions } from '../support/fixtures';
-
-function createAccountOptions(accountStatus: AccountStatus): DeviceOptions {
-  const syncProgress: SyncProgress = {
-    accountStatus,
-    ownerUid: 'owner',
-    email: 'sailor@example.org',
-    lastSyncAt: Date.now(),
-    cursors: { bookmarks: null, history: null, settings: null },
-    appliedClearVersion: null,
-  };
-  return {
-    hasFirebase: true,
-    bookmarks: createPages(2),
-    storageEntries: { syncProgress: JSON.stringify(syncProgress) },
-  };
-}
+import { getInput, openSection } from '../phone/phoneActions';
+import { test } from '../support/fixtures';
+import { createAccount, signInOnPhone } from '../sync/accountActions';
+import { CHUNK_URLS, createAccountOptions } from './deviceStates';
 
 test('signed out', async ({ openPhone, captureScreenshot }) => {
   const phone = await openPhone({ hasFirebase: true });
@@ -27,7 +12,7 @@ test('signed out', async ({ openPhone, captureScreenshot }) => {
   await captureScreenshot(phone, 'phone-create-account');
   await phone.tapButton('Back');
   await phone.tapButton('Sign in');
-  await getInput(phone, 'Email').fill('sailor@example.org');
+  await getInput(phone, 'Email').fill('demo@example.org');
   await getInput(phone, 'Password').fill('a long password');
   await phone.tapButton('Sign in');
   await captureScreenshot(phone, 'phone-sign-in-error');
@@ -49,13 +34,7 @@ test('without Firebase settings', async ({ openPhone, captureScreenshot }) => {
 });
 
 test('signed in', async ({ openPhone, captureScreenshot }) => {
-  const phone = await openPhone({
-    ...createAccountOptions('signedIn'),
-    // Firebase would find no user, so it must not load before flight mode is on.
-    preparePage: page => page.clock.pauseAt(Date.now()),
-  });
-  await phone.setFlightMode(true);
-  await phone.page.clock.resume();
+  const phone = await openPhone(createAccountOptions('signedIn'));
   await captureScreenshot(phone, 'phone-bookmarks-offline');
   await phone.tapButton(/^Sync status/);
   await captureScreenshot(phone, 'phone-account-offline');
@@ -66,11 +45,43 @@ test('signed in', async ({ openPhone, captureScreenshot }) => {
   await captureScreenshot(phone, 'phone-delete-account');
 });
 
+test('syncing', async ({ openPhone, captureScreenshot }) => {
+  const phone = await openPhone(createAccountOptions('signedIn'));
+  await openSection(phone, 'Settings');
+  await phone.page.route(CHUNK_URLS, () => {});
+  await phone.setFlightMode(false);
+  await captureScreenshot(phone, 'phone-settings-syncing');
+  await phone.tapButton(/^Syncing/);
+  await captureScreenshot(phone, 'phone-account-syncing');
+});
+
+test('sync error', async ({ openPhone, captureScreenshot }) => {
+  const phone = await openPhone(createAccountOptions('signedIn'));
+  await phone.getText('Tide times').waitFor();
+  await phone.page.route(CHUNK_URLS, route => route.abort());
+  await phone.setFlightMode(false);
+  await captureScreenshot(phone, 'phone-bookmarks-sync-error');
+  await phone.tapButton(/^Sync status/);
+  await captureScreenshot(phone, 'phone-account-sync-error');
+});
+
 for (const accountStatus of ['expired', 'deleting'] as const) {
   test(`${accountStatus} account`, async ({ openPhone, captureScreenshot }) => {
     const phone = await openPhone(createAccountOptions(accountStatus));
     await captureScreenshot(phone, `phone-bookmarks-${accountStatus}`);
     await phone.tapButton('Account');
     await captureScreenshot(phone, `phone-account-${accountStatus}`);
+  });
+}
+
+// Only a server confirms a sync. `npm run screenshots:synced` starts the emulators.
+if (process.env.FIRESTORE_EMULATOR_HOST) {
+  test('up to date', async ({ openPhone, captureScreenshot }) => {
+    const phone = await openPhone();
+    await signInOnPhone(phone, await createAccount());
+    await openSection(phone, 'Settings');
+    await captureScreenshot(phone, 'phone-settings-up-to-date');
+    await phone.tapButton(/^Up to date/);
+    await captureScreenshot(phone, 'phone-account-up-to-date');
   });
 }

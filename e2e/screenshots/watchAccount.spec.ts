@@ -1,41 +1,20 @@
-import type { Page } from '@playwright/test';
-import type { AccountStatus, SyncProgress } from '../../src/sync/syncSlice';
-import { test, type DeviceOptions, type Watch } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { submitText } from '../support/typeOnKeyboard';
-
-/** Firebase loads lazily from here, so a route on it stalls or fails sync. */
-const CHUNK_URLS = '**/assets/*.js';
-
-function createAccountOptions(accountStatus: AccountStatus): DeviceOptions {
-  const syncProgress: SyncProgress = {
-    accountStatus,
-    ownerUid: 'owner',
-    email: 'demo@example.org',
-    lastSyncAt: Date.now(),
-    cursors: { bookmarks: null, history: null, settings: null },
-    appliedClearVersion: null,
-  };
-  return {
-    bookmarks: [{ url: 'https://tides.example/', title: 'Tide times' }],
-    storageEntries: { syncProgress: JSON.stringify(syncProgress) },
-    preparePage: startInFlightMode,
-  };
-}
-
-function startInFlightMode(page: Page): Promise<unknown> {
-  return page.addInitScript(() =>
-    sessionStorage.setItem('watch/flightMode', 'true'),
-  );
-}
-
-async function openAccount(watch: Watch): Promise<void> {
-  await watch.tapButton('Settings');
-  await watch.tapButton(/^Account/);
-}
+import {
+  createAccount,
+  openWatchAccount,
+  submitWatchSignIn,
+  SYSTEM_KEYBOARD,
+} from '../sync/accountActions';
+import {
+  CHUNK_URLS,
+  createAccountOptions,
+  startInFlightMode,
+} from './deviceStates';
 
 test('sign-in', async ({ openWatch, captureScreenshot }) => {
   const watch = await openWatch({ preparePage: startInFlightMode });
-  await openAccount(watch);
+  await openWatchAccount(watch);
   await captureScreenshot(watch, 'account-signed-out');
   await watch.tapButton('Sign in');
   await captureScreenshot(watch, 'sign-in-empty');
@@ -58,7 +37,7 @@ test('offline, syncing and sign-out', async ({
   captureScreenshot,
 }) => {
   const watch = await openWatch(createAccountOptions('signedIn'));
-  await openAccount(watch);
+  await openWatchAccount(watch);
   await captureScreenshot(watch, 'account-offline');
   await watch.page.route(CHUNK_URLS, () => {});
   await watch.setFlightMode(false);
@@ -69,7 +48,7 @@ test('offline, syncing and sign-out', async ({
 
 test('sync error', async ({ openWatch, captureScreenshot }) => {
   const watch = await openWatch(createAccountOptions('signedIn'));
-  await openAccount(watch);
+  await openWatchAccount(watch);
   await watch.page.route(CHUNK_URLS, route => route.abort());
   await watch.setFlightMode(false);
   await captureScreenshot(watch, 'account-error');
@@ -77,9 +56,9 @@ test('sync error', async ({ openWatch, captureScreenshot }) => {
 
 test('expired sign-in', async ({ openWatch, captureScreenshot }) => {
   const watch = await openWatch(createAccountOptions('expired'));
-  await openAccount(watch);
+  await openWatchAccount(watch);
   await captureScreenshot(watch, 'account-expired');
-  await watch.tapButton('Sign in again');
+  await watch.tapButton('Sign in');
   await watch.tapButton(/^Email/);
   await submitText(watch, 'x');
   await watch.tapButton(/^Password/);
@@ -90,6 +69,18 @@ test('expired sign-in', async ({ openWatch, captureScreenshot }) => {
 
 test('no Firebase settings', async ({ openWatch, captureScreenshot }) => {
   const watch = await openWatch({ hasFirebase: false });
-  await openAccount(watch);
+  await openWatchAccount(watch);
   await captureScreenshot(watch, 'account-unavailable');
 });
+
+// Only a server confirms a sync. `npm run screenshots:synced` starts the emulators.
+if (process.env.FIRESTORE_EMULATOR_HOST) {
+  test('up to date', async ({ openWatch, captureScreenshot }) => {
+    const watch = await openWatch(SYSTEM_KEYBOARD);
+    await openWatchAccount(watch);
+    await submitWatchSignIn(watch, await createAccount());
+    await captureScreenshot(watch, 'account-up-to-date');
+    await watch.tapButton('Sign out');
+    await captureScreenshot(watch, 'sign-out-up-to-date');
+  });
+}

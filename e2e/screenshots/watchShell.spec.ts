@@ -1,4 +1,5 @@
 import { expect, test, type Watch } from '../support/fixtures';
+import { stallStorageReads, throwUncaughtException } from './deviceStates';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SCROLL_TO_END_DISTANCE = 10_000;
@@ -52,6 +53,8 @@ test('Home and the provider picker', async ({
   await scrollList(watch, SCROLL_TO_END_DISTANCE);
   await watch.tap(watch.page.getByRole('radio', { name: 'OpenStreetMap' }));
   await captureScreenshot(watch, 'home-long-provider');
+  await watch.tapButton(/^Search with/);
+  await captureScreenshot(watch, 'providers-selected');
 });
 
 test('empty lists', async ({ openWatch, captureScreenshot }) => {
@@ -127,4 +130,24 @@ test('failed read', async ({ openWatch, captureScreenshot }) => {
   const watch = await openWatch({ storageFailure: 'read' });
   await expect(watch.getButton('Retry')).toBeVisible();
   await captureScreenshot(watch, 'recovery');
+});
+
+test('start-up', async ({ openWatch, captureScreenshot }) => {
+  const loadingWatch = await openWatch({ preparePage: stallStorageReads });
+  await captureScreenshot(loadingWatch, 'loading');
+  const outdatedWatch = await openWatch({
+    storageEntries: { formatVersion: '999' },
+  });
+  await captureScreenshot(outdatedWatch, 'recovery-newer-format');
+});
+
+test('uncaught exception', async ({
+  openWatch,
+  pageErrors,
+  captureScreenshot,
+}) => {
+  const watch = await openWatch();
+  await expect(watch.getButton('Search or address')).toBeVisible();
+  await throwUncaughtException(watch, pageErrors);
+  await captureScreenshot(watch, 'recovery-exception');
 });
