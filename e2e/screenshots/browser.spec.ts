@@ -66,6 +66,20 @@ test('article, sheet and reader mode', async ({
   await captureScreenshot(watch, 'browser-reader-sheet');
 });
 
+test('reader mode during extraction', async ({
+  openWatch,
+  captureScreenshot,
+}) => {
+  const watch = await openBrowser(openWatch, 'example.org');
+  await expect(getHeading(watch, 'Why tides come twice a day')).toBeVisible();
+  await openSheet(watch);
+  // Extraction starts in an animation frame, so without frames it stays pending.
+  await watch.page.evaluate('void (requestAnimationFrame = () => 0)');
+  await watch.tapButton('Reader mode');
+  await expect(watch.getText('Finding the article…')).toBeVisible();
+  await captureScreenshot(watch, 'browser-reader-loading');
+});
+
 test('block kinds on an insecure, long host', async ({
   openWatch,
   network,

@@ -119,5 +119,6 @@ test('reader mode reopens where it was left', async ({ openWatch }) => {
   await watch.swipe('right');
   await expect(title).toBeInViewport();
   await tapSheetButton(watch, 'Reader mode');
+  await expect(watch.page.getByTestId('page-list')).toHaveCount(2);
   await expect(title).not.toBeInViewport();
 });
