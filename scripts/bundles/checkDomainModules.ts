@@ -31,6 +31,11 @@ export function checkDomainModules(): void {
     '潮',
   );
 
+  assert.equal(
+    entryPoints.encodeEntries([['q', '潮']], 'shift_jis'),
+    'q=%92%AA',
+  );
+
   assert.equal(entryPoints.parsePage(ARTICLE, PAGE_URL).title, 'Tides');
 
   assert.match(
