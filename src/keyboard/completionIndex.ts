@@ -16,14 +16,12 @@ export interface SiteCandidate {
   /** The field's new text. It keeps the `http://` or `www.` that a site may need. */
   text: string;
   isSearch: boolean;
-  /** From the bundled domains, and neither bookmarked nor visited. */
-  isBundled?: boolean;
   /** A bookmark's path is offered only after its whole host. */
   minPrefixLength: number;
 }
 
 /** Candidates by their first code unit, best first. */
-type PrefixIndex<Candidate> = Map<string, Candidate[]>;
+export type PrefixIndex<Candidate> = Map<string, Candidate[]>;
 export type SiteIndex = PrefixIndex<SiteCandidate>;
 export type WordIndex = PrefixIndex<string>;
 
@@ -63,10 +61,7 @@ export function* buildSiteIndex({
   });
   yield* forEachInSteps(yield* rankHistory(history), addCandidate);
   yield* forEachInSteps(domains, domain =>
-    addCandidate({
-      ...createHostCandidate(`https://${domain}/`),
-      isBundled: true,
-    }),
+    addCandidate(createHostCandidate(`https://${domain}/`)),
   );
   return index;
 }

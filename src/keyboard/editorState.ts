@@ -5,8 +5,8 @@ import {
 } from './keyLayout';
 import { splitCharacters } from './splitCharacters';
 
-export const DOUBLE_SPACE_INTERVAL_MS = 300;
-export const CAPS_LOCK_INTERVAL_MS = 500;
+const DOUBLE_SPACE_INTERVAL_MS = 300;
+const CAPS_LOCK_INTERVAL_MS = 500;
 
 export type ShiftState = 'off' | 'once' | 'locked';
 

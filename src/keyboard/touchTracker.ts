@@ -10,7 +10,7 @@ import type { KeyboardStore } from './keyboardStore';
 import { letterModelTask } from './letterModel';
 import { resolveKey } from './resolveKey';
 
-export const LONG_PRESS_DURATION_MS = 500;
+const LONG_PRESS_DURATION_MS = 500;
 export const CLEAR_HOLD_DURATION_MS = 2000;
 
 /** A fingertip rolls by up to this many dp during a tap. */
