@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectBookmarks } from '../../../src/bookmarks/bookmarkSelectors';
 import {
   advanceTime,
@@ -31,6 +31,16 @@ it('saves an address without a scheme as https, and returns to the list', async 
   await saveFields('Example', 'example.org');
   expect(getButton('Example, example.org')).toBeOnTheScreen();
   expect((await readBookmarks())[2].url).toBe('https://example.org/');
+});
+
+it('saves once when Done is pressed twice', async () => {
+  const { storage } = await openEditor('Add bookmark');
+  jest.spyOn(storage, 'setMany').mockReturnValue(new Promise(() => {}));
+  await saveFields('Example', 'example.org');
+  await act(async () => {
+    fireEvent(screen.getByLabelText('Address'), 'submitEditing');
+  });
+  expect(screen.queryByText('Already saved')).toBeNull();
 });
 
 it.each([

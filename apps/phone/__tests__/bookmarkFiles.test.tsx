@@ -59,7 +59,7 @@ describe('import', () => {
     expect(screen.getByLabelText('Skipped: 1')).toBeOnTheScreen();
   });
 
-  it('shows progress in place of the button', async () => {
+  it('shows progress instead of the button', async () => {
     await importFile({ byteCount: 1, readBytes: () => new Promise(() => {}) });
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
       now: 0,

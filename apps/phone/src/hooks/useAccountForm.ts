@@ -19,7 +19,7 @@ interface AccountFormOptions<Values> {
 export interface AccountFormState<
   Values extends FieldValues,
 > extends UseFormReturn<Values> {
-  submit(): void;
+  submitForm(): void;
   isSubmitting: boolean;
   /** Why the last request failed, in the user's words. */
   requestError: string | undefined;
@@ -45,11 +45,16 @@ export function useAccountForm<Values extends FieldValues>({
     }
   }
 
-  function submit(): void {
+  function submitForm(): void {
     if (!isSubmitting) {
       form.handleSubmit(sendRequest)();
     }
   }
 
-  return { ...form, submit, isSubmitting, requestError: errors.root?.message };
+  return {
+    ...form,
+    submitForm,
+    isSubmitting,
+    requestError: errors.root?.message,
+  };
 }

@@ -32,6 +32,7 @@ import { useOpenInBrowser } from '../hooks/useOpenInBrowser';
 import type { PhoneScreenProps } from '../navigation/routes';
 
 export function BookmarkEditorScreen({
+  navigation,
   route,
 }: PhoneScreenProps<'BookmarkEditor'>): ReactElement {
   const { bookmark } = route.params;
@@ -48,7 +49,7 @@ export function BookmarkEditorScreen({
   const title = useWatch({ control, name: 'title' });
   const isTitleTooLong = Array.from(title.trim()).length > MAX_TITLE_LENGTH;
 
-  const submit = handleSubmit(async values => {
+  async function saveValues(values: PageLink): Promise<void> {
     const page = { ...values, url: parseAddress(values.url).url ?? values.url };
     const result = await dispatch(
       bookmark ? editBookmark(bookmark, page) : addBookmark(page),
@@ -63,7 +64,14 @@ export function BookmarkEditorScreen({
       showToast({ message });
     }
     closeEditor();
-  });
+  }
+
+  function submitForm(): void {
+    // A second submission would report the new bookmark as already saved.
+    if (!formState.isSubmitting && navigation.isFocused()) {
+      handleSubmit(saveValues)();
+    }
+  }
 
   return (
     <Screen
@@ -123,13 +131,13 @@ export function BookmarkEditorScreen({
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="done"
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={submitForm}
           />
         </Card>
         <Button
           label={text.save}
           isBusy={formState.isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
         {bookmark && (
           <Button

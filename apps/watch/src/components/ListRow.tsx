@@ -14,6 +14,7 @@ export interface ListRowProps extends AccessibilityProps {
   title: string;
   detail?: string;
   titleLineCount?: number;
+  maxTitleFontScale?: number;
   icon?: IconName;
   /** Replaces `icon`. */
   leading?: ReactNode;
@@ -27,6 +28,7 @@ export function ListRow({
   title,
   detail,
   titleLineCount = 2,
+  maxTitleFontScale,
   icon,
   leading,
   trailing,
@@ -51,6 +53,7 @@ export function ListRow({
       <View style={styles.texts}>
         <Text
           numberOfLines={titleLineCount}
+          maxFontSizeMultiplier={maxTitleFontScale}
           style={[textStyles.label, styles.text]}
         >
           {title}

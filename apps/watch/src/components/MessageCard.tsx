@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '../../../../src/components/shared/Icon';
 import { watchColors } from '../../../../src/styles/colors';
 import { radii, spacing } from '../../../../src/styles/sizes';
@@ -34,6 +34,7 @@ export function MessageCard({
   children,
 }: MessageCardProps): ReactElement {
   const { isCompact, isRound } = useScreenShape();
+  const isTextLarge = useWindowDimensions().fontScale > 1;
   const colors = TONE_COLORS[tone];
   const diameter = isCompact || children ? 36 : 48;
   const circleStyle = {
@@ -50,6 +51,11 @@ export function MessageCard({
           isRound && styles.roundBody,
           isRound && !icon && styles.roundBodyWithoutIcon,
           !action && styles.bodyWithoutAction,
+          isRound &&
+            !icon &&
+            !action &&
+            isTextLarge &&
+            styles.roundBodyWithLargeText,
         ]}
       >
         {icon && (
@@ -84,6 +90,11 @@ const styles = StyleSheet.create({
   // A title is wider than an icon, so it starts further from the top curve.
   roundBodyWithoutIcon: { paddingTop: spacing.xl },
   bodyWithoutAction: { paddingBottom: spacing.lg },
+  // Wider text needs more distance from the curve, at both ends of the scroll.
+  roundBodyWithLargeText: {
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.xxl,
+  },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

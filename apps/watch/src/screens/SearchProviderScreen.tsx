@@ -13,6 +13,9 @@ import { RadioRow } from '../components/RadioRow';
 import { SectionHeader } from '../components/SectionHeader';
 import { WatchScreen } from '../components/WatchScreen';
 
+/** Larger text breaks the longest one-word name across two lines. */
+const MAX_NAME_FONT_SCALE = 1.2;
+
 export function SearchProviderScreen(): ReactElement {
   const selectedId = useAppSelector(selectSearchProvider).id;
   const canRunJavaScript = useWatchServices().WebView !== null;
@@ -23,6 +26,7 @@ export function SearchProviderScreen(): ReactElement {
       <RadioRow
         key={id}
         title={name}
+        maxTitleFontScale={MAX_NAME_FONT_SCALE}
         isSelected={id === selectedId}
         onPress={() => chooseSetting({ searchProviderId: id })}
       />

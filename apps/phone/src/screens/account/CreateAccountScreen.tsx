@@ -42,14 +42,14 @@ export function CreateAccountScreen({
             control={form.control}
             name="password"
             isNew
-            onSubmitEditing={form.submit}
+            onSubmitEditing={form.submitForm}
           />
         </Card>
         <RequestError message={form.requestError} />
         <Button
           label={strings.account.createAccount}
           isBusy={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
         <Footnote text={strings.phone.account.createNote} />
         <Button

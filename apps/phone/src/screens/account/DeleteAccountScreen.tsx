@@ -47,7 +47,7 @@ export function DeleteAccountScreen(): ReactElement {
           variant="filledDanger"
           label={strings.account.deleteAccount}
           isBusy={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
       </FormContent>
     </Screen>

@@ -38,14 +38,14 @@ export function ResetPasswordScreen({
               control={form.control}
               name="email"
               enterKeyHint="send"
-              onSubmitEditing={form.submit}
+              onSubmitEditing={form.submitForm}
             />
           </Card>
           <RequestError message={form.requestError} />
           <Button
             label={strings.account.sendResetLink}
             isBusy={form.isSubmitting}
-            onPress={form.submit}
+            onPress={form.submitForm}
           />
         </FormContent>
       ) : (

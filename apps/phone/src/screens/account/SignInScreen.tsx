@@ -58,14 +58,14 @@ export function SignInScreen({
             control={control}
             name="password"
             autoFocus={previousEmail !== null}
-            onSubmitEditing={form.submit}
+            onSubmitEditing={form.submitForm}
           />
         </Card>
         <RequestError message={form.requestError} />
         <Button
           label={strings.account.signIn}
           isBusy={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
         <Button
           variant="plain"
