@@ -7,9 +7,12 @@ import {
   getRow,
   openSection,
 } from '../phone/phoneActions';
+import {
+  stallStorageReads,
+  throwUncaughtException,
+} from '../support/deviceStates';
 import { expect, test, type Phone } from '../support/fixtures';
 import { getPoint } from '../support/Touchscreen';
-import { stallStorageReads, throwUncaughtException } from './deviceStates';
 
 const DAY_MS = 86_400_000;
 const bookmarks = [

@@ -1,7 +1,7 @@
 import { getInput, openSection } from '../phone/phoneActions';
+import { CHUNK_URLS, createAccountOptions } from '../support/deviceStates';
 import { test } from '../support/fixtures';
 import { createAccount, signInOnPhone } from '../sync/accountActions';
-import { CHUNK_URLS, createAccountOptions } from './deviceStates';
 
 test('signed out', async ({ openPhone, captureScreenshot }) => {
   const phone = await openPhone({ hasFirebase: true });
@@ -76,7 +76,7 @@ for (const accountStatus of ['expired', 'deleting'] as const) {
 
 // Only a server confirms a sync. `npm run screenshots:synced` starts the emulators.
 if (process.env.FIRESTORE_EMULATOR_HOST) {
-  test('up to date', async ({ openPhone, captureScreenshot }) => {
+  test('synced', async ({ openPhone, captureScreenshot }) => {
     const phone = await openPhone();
     await signInOnPhone(phone, await createAccount());
     await openSection(phone, 'Settings');

@@ -1,3 +1,8 @@
+import {
+  CHUNK_URLS,
+  createAccountOptions,
+  startInFlightMode,
+} from '../support/deviceStates';
 import { test } from '../support/fixtures';
 import { submitText } from '../support/typeOnKeyboard';
 import {
@@ -6,11 +11,6 @@ import {
   submitWatchSignIn,
   SYSTEM_KEYBOARD,
 } from '../sync/accountActions';
-import {
-  CHUNK_URLS,
-  createAccountOptions,
-  startInFlightMode,
-} from './deviceStates';
 
 test('sign-in', async ({ openWatch, captureScreenshot }) => {
   const watch = await openWatch({ preparePage: startInFlightMode });
@@ -75,7 +75,7 @@ test('no Firebase settings', async ({ openWatch, captureScreenshot }) => {
 
 // Only a server confirms a sync. `npm run screenshots:synced` starts the emulators.
 if (process.env.FIRESTORE_EMULATOR_HOST) {
-  test('up to date', async ({ openWatch, captureScreenshot }) => {
+  test('synced', async ({ openWatch, captureScreenshot }) => {
     const watch = await openWatch(SYSTEM_KEYBOARD);
     await openWatchAccount(watch);
     await submitWatchSignIn(watch, await createAccount());

@@ -1,5 +1,8 @@
+import {
+  stallStorageReads,
+  throwUncaughtException,
+} from '../support/deviceStates';
 import { expect, test, type Watch } from '../support/fixtures';
-import { stallStorageReads, throwUncaughtException } from './deviceStates';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SCROLL_TO_END_DISTANCE = 10_000;

@@ -137,9 +137,12 @@ test('a row shrinks toward the edge of a round screen', async ({
 }) => {
   const watch = await openWatch({ bookmarks: createPages(5) });
   await openList(watch, 'Bookmarks');
-  const centerBox = await watch.getButton(/^Page 0,/).boundingBox();
-  const edgeBox = await watch.getButton(/^Page 2,/).boundingBox();
-  expect(edgeBox!.width).toBeLessThan(centerBox!.width * 0.8);
+  // Rows take their scale after the first layout.
+  await expect(async () => {
+    const centerBox = await watch.getButton(/^Page 0,/).boundingBox();
+    const edgeBox = await watch.getButton(/^Page 2,/).boundingBox();
+    expect(edgeBox!.width).toBeLessThan(centerBox!.width * 0.8);
+  }).toPass();
 });
 
 test('the crown does not scroll a covered list', async ({ openWatch }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { AccountStatus, SyncProgress } from '../../src/sync/syncSlice';
-import { expect, type Device, type DeviceOptions } from '../support/fixtures';
+import { expect, type Device, type DeviceOptions } from './fixtures';
 
 /** Firebase loads lazily from here, so a route on it stalls or fails sync. */
 export const CHUNK_URLS = '**/assets/*.js';
