@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Timestamp } from 'firebase/firestore';
 import {
   addBookmark,
   deleteBookmark,
@@ -6,6 +8,7 @@ import {
 } from '../../src/bookmarks/bookmarkThunks';
 import { writeHistory } from '../../src/history/historyThunks';
 import { indexById } from '../../src/store/createRecordSlice';
+import { PULL_PAGE_SIZE, pullAllRecords } from '../../src/sync/pull';
 import { selectLastSyncAt } from '../../src/sync/syncSelectors';
 import { updateProgress } from '../../src/sync/syncSlice';
 import {
@@ -16,11 +19,13 @@ import {
   getTitles,
   MINUTE_MS,
 } from '../support/createRecords';
+import { createTestStore } from '../support/createTestStore';
 import {
   dispatchWithSkew,
   startAccount,
   startDevicePair,
   startSignedInDevice,
+  waitForStatus,
   waitForSync,
 } from './support/devices';
 import { waitUntil } from './support/waitUntil';
@@ -75,6 +80,50 @@ describe('pull', () => {
     expect(watch.proxy.countOccurrences('responses', 'visitedAt')).toBe(2);
   });
 
+  it('downloads no unchanged document after more commits than the cursor lists', async () => {
+    const { phone, server } = await startAccount();
+    const entries = createHistoryRecords(12).map(entry => ({
+      ...entry,
+      serverUpdatedAt: Timestamp.fromMillis(entry.visitedAt),
+    }));
+    await server.write('history', indexById(entries));
+    await waitUntil(() => expect(phone.getHistory()).toHaveLength(12));
+    phone.proxy.resetCounts();
+
+    await phone.restart();
+    await waitForSync(phone);
+
+    expect(phone.proxy.countOccurrences('responses', 'visitedAt')).toBe(0);
+  });
+
+  it('downloads a write that commits after one with a later timestamp', async () => {
+    const { phone, server } = await startAccount();
+    await server.write('bookmarks', { a: createBookmarkRecord('a') });
+    await waitUntil(() => expect(phone.getBookmarks()).toHaveLength(1));
+    phone.setOnline(false);
+    const serverUpdatedAt = Timestamp.fromMillis(Date.now() - MINUTE_MS);
+    await server.write('bookmarks', {
+      b: createBookmarkRecord('b', { serverUpdatedAt }),
+    });
+
+    phone.setOnline(true);
+    await waitForSync(phone);
+
+    expect(getTitles(phone.getBookmarks())).toEqual(['a', 'b']);
+  });
+
+  it('does not count an unconfirmed write as a sync', async () => {
+    const { phone } = await startAccount();
+    const lastSyncAt = phone.select(selectLastSyncAt);
+    phone.proxy.pause('responses');
+
+    await phone.dispatch(addBookmark(createPage('tides')));
+    await waitForStatus(phone, 'syncing');
+    await sleep(100);
+
+    expect(phone.select(selectLastSyncAt)).toBe(lastSyncAt);
+  });
+
   it('downloads again the records that never reached storage', async () => {
     const { phone, watch } = await startDevicePair();
     const setMany = jest
@@ -112,6 +161,36 @@ describe('pull', () => {
     await waitForSync(phone, watch);
 
     expect(getTitles(phone.getBookmarks())).toEqual(['valid', 'later']);
+  });
+});
+
+describe('full pull of two pages', () => {
+  async function pullTwoPages() {
+    const { phone, server } = await startAccount();
+    const entries = createHistoryRecords(PULL_PAGE_SIZE + 1);
+    await server.write('history', indexById(entries));
+    const { auth, firestore } = await phone.services.loadFirebase();
+    const connection = {
+      store: (await createTestStore()).store,
+      firestore,
+      uid: auth.currentUser.uid,
+      signal: new AbortController().signal,
+      reportStatus: jest.fn(),
+    };
+    await pullAllRecords(connection);
+    return connection;
+  }
+
+  it('reads both, although their documents share a timestamp', async () => {
+    const { store } = await pullTwoPages();
+
+    expect(store.getState().history.size).toBe(PULL_PAGE_SIZE + 1);
+  });
+
+  it('reports progress between them, so a slow link is not shown as offline', async () => {
+    const { reportStatus } = await pullTwoPages();
+
+    expect(reportStatus.mock.calls).toEqual([['syncing']]);
   });
 });
 

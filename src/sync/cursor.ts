@@ -1,52 +1,63 @@
 import {
-  documentId,
   orderBy,
   query,
   startAfter,
   Timestamp,
+  where,
   type CollectionReference,
   type Query,
 } from 'firebase/firestore';
-import { compareIds } from '../store/createRecordSlice';
 import type { RemoteDocument } from './mergeDocuments';
-import type { Cursor } from './syncSlice';
+import type { Cursor, ServerTime } from './syncSlice';
 
+/** Firestore's limit for the values of a `not-in` filter. */
+const MAX_EXCLUDED_COUNT = 10;
+
+/**
+ * A write gets its `serverUpdatedAt` before it commits, so it can appear after
+ * one with a later time. The query therefore starts some commits back, and
+ * excludes the times of those that the device has already read.
+ */
 export function queryAfterCursor(
   collection: CollectionReference,
   cursor: Cursor | null,
 ): Query {
-  const orderedQuery = query(
-    collection,
-    orderBy('serverUpdatedAt'),
-    orderBy(documentId()),
-  );
+  const orderedQuery = query(collection, orderBy('serverUpdatedAt'));
   if (cursor === null) {
     return orderedQuery;
   }
-  const timestamp = new Timestamp(cursor.seconds, cursor.nanoseconds);
-  return query(orderedQuery, startAfter(timestamp, cursor.id));
+  const timestamps = cursor.map(
+    ({ seconds, nanoseconds }) => new Timestamp(seconds, nanoseconds),
+  );
+  const unreadQuery = query(
+    orderedQuery,
+    where('serverUpdatedAt', 'not-in', timestamps.slice(0, MAX_EXCLUDED_COUNT)),
+  );
+  const startTimestamp = timestamps.at(MAX_EXCLUDED_COUNT);
+  return startTimestamp
+    ? query(unreadQuery, startAfter(startTimestamp))
+    : unreadQuery;
 }
 
-/** Returns `cursor` itself when none of `documents` comes after it. */
+/** Adds the commit times of `documents` to `cursor`, and keeps the latest. */
 export function advanceCursor(
   cursor: Cursor | null,
   documents: RemoteDocument[],
 ): Cursor | null {
-  let latest = cursor;
-  for (const { id, data } of documents) {
-    if (data.serverUpdatedAt instanceof Timestamp) {
-      const { seconds, nanoseconds } = data.serverUpdatedAt;
-      const candidate = { seconds, nanoseconds, id };
-      if (latest === null || compareCursors(candidate, latest) > 0) {
-        latest = candidate;
-      }
-    }
+  const documentTimes = documents
+    .map(({ data }) => data.serverUpdatedAt)
+    .filter(time => time instanceof Timestamp);
+  const distinctTimes = new Map<string, ServerTime>();
+  for (const { seconds, nanoseconds } of [
+    ...(cursor ?? []),
+    ...documentTimes,
+  ]) {
+    distinctTimes.set(`${seconds}.${nanoseconds}`, { seconds, nanoseconds });
   }
-  return latest;
-}
-
-function compareCursors(a: Cursor, b: Cursor): number {
-  return (
-    a.seconds - b.seconds || a.nanoseconds - b.nanoseconds || compareIds(a, b)
-  );
+  if (distinctTimes.size === 0) {
+    return null;
+  }
+  return [...distinctTimes.values()]
+    .sort((a, b) => b.seconds - a.seconds || b.nanoseconds - a.nanoseconds)
+    .slice(0, MAX_EXCLUDED_COUNT + 1);
 }

@@ -1,6 +1,10 @@
 import {
   getDocsFromServer,
+  limit,
   onSnapshot,
+  orderBy,
+  query,
+  startAfter,
   type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
@@ -22,6 +26,9 @@ import {
 /** Below the 30 days after which the server purges a tombstone. */
 const CURSOR_LIFETIME_MS = 25 * 24 * 60 * 60 * 1000;
 
+/** Small enough to arrive over Bluetooth before the status turns offline. */
+export const PULL_PAGE_SIZE = 100;
+
 const WITH_METADATA = { includeMetadataChanges: true };
 
 export function needsFullPull({ syncProgress }: RootState): boolean {
@@ -35,24 +42,46 @@ export function needsFullPull({ syncProgress }: RootState): boolean {
 
 export async function pullAllRecords(connection: Connection): Promise<void> {
   const { store, signal } = connection;
-  const snapshots = await Promise.all(
-    TABLE_NAMES.map(name => getDocsFromServer(getCollection(connection, name))),
+  const tables = await Promise.all(
+    TABLE_NAMES.map(tableName => downloadTable(connection, tableName)),
   );
   if (signal.aborted) {
     return;
   }
-  if (snapshots.some(({ docs }) => docs.some(isDeletionMarker))) {
+  if (tables.flat().some(isDeletionMarker)) {
     store.dispatch(updateProgress({ accountStatus: 'deleting' }));
     return;
   }
   // Synchronous from here, so that records and cursors share one storage write.
   TABLE_NAMES.forEach((tableName, index) => {
-    const documents = snapshots[index].docs.map(readDocument);
+    const documents = tables[index].map(readDocument);
     store.dispatch(mergeFullPull(tableName, documents));
     const cursor = advanceCursor(null, documents);
     store.dispatch(setCursor({ tableName, cursor }));
   });
   store.dispatch(updateProgress({ lastSyncAt: Date.now() }));
+}
+
+/** Pages by `serverUpdatedAt`, so a document edited meanwhile moves to a later page. */
+async function downloadTable(
+  connection: Connection,
+  tableName: TableName,
+): Promise<QueryDocumentSnapshot[]> {
+  const firstPageQuery = query(
+    getCollection(connection, tableName),
+    orderBy('serverUpdatedAt'),
+    limit(PULL_PAGE_SIZE),
+  );
+  let page = await getDocsFromServer(firstPageQuery);
+  const documents = [...page.docs];
+  while (page.size === PULL_PAGE_SIZE && !connection.signal.aborted) {
+    connection.reportStatus('syncing');
+    page = await getDocsFromServer(
+      query(firstPageQuery, startAfter(documents.at(-1))),
+    );
+    documents.push(...page.docs);
+  }
+  return documents;
 }
 
 /** The pull is complete while the server has confirmed every collection's snapshot. */
@@ -94,6 +123,7 @@ function listenToTable(
 ): void {
   const { store, signal, reportFailure } = connection;
   let cursor = store.getState().syncProgress.cursors[tableName];
+  let wasConfirmed = false;
 
   function applySnapshot(snapshot: QuerySnapshot): void {
     // A suspended app can keep a listener beyond the cursor's lifetime.
@@ -106,10 +136,15 @@ function listenToTable(
       store.dispatch(updateProgress({ accountStatus: 'deleting' }));
       return;
     }
+    const isConfirmed = !snapshot.metadata.fromCache;
+    // A local write raises a snapshot too, which says nothing about the server.
+    if (changedDocuments.length === 0 && isConfirmed === wasConfirmed) {
+      return;
+    }
+    wasConfirmed = isConfirmed;
     const documents = changedDocuments.map(readDocument);
     store.dispatch(mergeDocuments(tableName, documents));
     cursor = advanceCursor(cursor, documents);
-    const isConfirmed = !snapshot.metadata.fromCache;
     if (isConfirmed) {
       store.dispatch(setCursor({ tableName, cursor }));
     }

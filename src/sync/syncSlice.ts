@@ -19,12 +19,10 @@ const accountStatusSchema = z.enum([
   'deleting',
 ]);
 
-/** The `(serverUpdatedAt, id)` of the last stored document of a collection. */
-const cursorSchema = z.object({
-  seconds: z.int(),
-  nanoseconds: z.int(),
-  id: z.string(),
-});
+const serverTimeSchema = z.object({ seconds: z.int(), nanoseconds: z.int() });
+
+/** The `serverUpdatedAt` of a collection's latest stored commits, newest first. */
+const cursorSchema = z.array(serverTimeSchema).min(1);
 
 export const syncProgressSchema = z.object({
   accountStatus: accountStatusSchema,
@@ -43,8 +41,9 @@ export const syncProgressSchema = z.object({
 });
 
 export type AccountStatus = z.infer<typeof accountStatusSchema>;
+export type ServerTime = z.infer<typeof serverTimeSchema>;
 export type Cursor = z.infer<typeof cursorSchema>;
-export type SyncProgress = z.infer<typeof syncProgressSchema>;
+type SyncProgress = z.infer<typeof syncProgressSchema>;
 
 const initialProgress: SyncProgress = {
   accountStatus: 'signedOut',
