@@ -98,6 +98,17 @@ it('removes the icons that only history used when history is cleared', async () 
   expect(iconKeys).toEqual([expect.stringMatching(/tides\.example$/)]);
 });
 
+it('keeps the icon of a visible row while many other hosts scroll past', async () => {
+  const { showRows } = await createCacheContext();
+  const cache = await showRows(TIDES_URL);
+  for (let index = 0; index < MAX_STORED_ICON_COUNT; index++) {
+    const unsubscribe = cache.subscribe(`https://${index}.example/`, () => {});
+    unsubscribe();
+  }
+  await jest.runAllTimersAsync();
+  expect(cache.getIcon(TIDES_URL)).not.toBeNull();
+});
+
 it('evicts the oldest icon from a full storage', async () => {
   const iconStorage = createFaviconStorage(createMemoryStorage());
   for (let index = 0; index <= MAX_STORED_ICON_COUNT; index++) {

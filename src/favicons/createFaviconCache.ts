@@ -48,8 +48,13 @@ export function createFaviconCache(
 
   const isUnused = (host: string) => !selectIsHostUsed(store.getState(), host);
 
+  function isSubscribed(host: string): boolean {
+    return [...subscriptions].some(subscription => subscription.host === host);
+  }
+
   function setIcon(host: string, icon: StoredFavicon | null): void {
-    setBounded(icons, host, icon);
+    icons.set(host, icon);
+    evictOldest(icons, isSubscribed);
     for (const subscription of subscriptions) {
       if (subscription.host === host) {
         subscription.onChange();
@@ -125,8 +130,10 @@ export function createFaviconCache(
       loadStoredIcon(subscription.host);
       return () => subscriptions.delete(subscription);
     },
-    setIconLinks: (pageUrl, iconUrls) =>
-      setBounded(iconLinks, getHost(pageUrl), iconUrls),
+    setIconLinks(pageUrl, iconUrls) {
+      iconLinks.set(getHost(pageUrl), iconUrls);
+      evictOldest(iconLinks, isSubscribed);
+    },
     stop() {
       unsubscribeFromStore();
       unsubscribeFromConnectivity();
@@ -141,15 +148,15 @@ function isExpired({ pngBase64, fetchedAt }: StoredFavicon): boolean {
   return Math.abs(Date.now() - fetchedAt) > lifetime;
 }
 
-/** Sets `host`, and evicts the earliest insertion once `map` is full. */
-function setBounded<Value>(
-  map: Map<string, Value>,
-  host: string,
-  value: Value,
+/** Once `map` is full, removes its earliest host that is not subscribed. */
+function evictOldest(
+  map: Map<string, unknown>,
+  isSubscribed: (host: string) => boolean,
 ): void {
-  map.set(host, value);
   if (map.size > MAX_STORED_ICON_COUNT) {
-    const [earliestHost] = map.keys();
-    map.delete(earliestHost);
+    const evictedHost = [...map.keys()].find(host => !isSubscribed(host));
+    if (evictedHost !== undefined) {
+      map.delete(evictedHost);
+    }
   }
 }
