@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { getDisplayHost, getHost, normalizeUrl } from '../url/webUrl';
 
 export const MAX_TITLE_LENGTH = 120;
-export const MAX_URL_LENGTH = 8192;
+const MAX_URL_LENGTH = 8192;
 
 /** Epoch milliseconds, within the range of `Date`. */
 export const timeSchema = z.int().min(0).max(8.64e15);
@@ -66,5 +66,5 @@ function normalizeTitle(title: string): string {
     return text;
   }
   const codePoints = Array.from(text.slice(0, MAX_TITLE_LENGTH * 2));
-  return codePoints.slice(0, MAX_TITLE_LENGTH).join('');
+  return codePoints.slice(0, MAX_TITLE_LENGTH).join('').trimEnd();
 }
