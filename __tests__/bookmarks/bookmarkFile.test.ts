@@ -5,7 +5,7 @@ import {
 } from '../../src/bookmarks/bookmarkThunks';
 import { createBookmarkFile } from '../../src/bookmarks/createBookmarkFile';
 import { importBookmarkFile } from '../../src/bookmarks/importBookmarkFile';
-import { parseBookmarkFile } from '../../src/bookmarks/parseBookmarkFile';
+import { readBookmarkFile } from '../../src/bookmarks/readBookmarkFile';
 import { createTestStore } from '../support/createTestStore';
 
 const HEADER = '<!DOCTYPE NETSCAPE-Bookmark-file-1>\n';
@@ -43,18 +43,19 @@ async function importIntoEmptyStore(file, onProgress = () => {}) {
   return { result, bookmarks: select(selectBookmarks) };
 }
 
-describe('parseBookmarkFile', () => {
-  it('flattens directories and counts links of other schemes', () => {
-    expect(parseBookmarkFile(EXPORT)).toMatchObject({
+describe('readBookmarkFile', () => {
+  const readExport = html => readBookmarkFile(createFile(html), () => {});
+
+  it('flattens directories and counts links of other schemes', async () => {
+    expect(await readExport(EXPORT)).toMatchObject({
       bookmarks: EXPECTED_BOOKMARKS,
       skippedCount: 1,
     });
   });
 
-  it('ends a link without a closing tag at the next item', () => {
-    expect(
-      parseBookmarkFile(EXPORT.replaceAll('</A>', '')).bookmarks,
-    ).toMatchObject(EXPECTED_BOOKMARKS);
+  it('ends a link without a closing tag at the next item', async () => {
+    const { bookmarks } = await readExport(EXPORT.replaceAll('</A>', ''));
+    expect(bookmarks).toMatchObject(EXPECTED_BOOKMARKS);
   });
 });
 

@@ -5,8 +5,8 @@ import {
   type BookmarkFile,
 } from './parseBookmarkFile';
 
-export const MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024;
-export const MAX_FILE_BOOKMARK_COUNT = 10_000;
+const MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024;
+const MAX_FILE_BOOKMARK_COUNT = 10_000;
 
 /** Characters parsed between two updates of the screen. */
 const CHUNK_LENGTH = 64 * 1024;

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../services/Services';
+import { splitIntoBatches } from '../store/splitIntoBatches';
 
 /**
  * AsyncStorage binds every key of a call to one SQL statement, also in
@@ -12,29 +13,22 @@ export function createStorage(database: KeyValueStorage): KeyValueStorage {
   return {
     getAllKeys: () => database.getAllKeys(),
     async getMany(keys) {
-      const batches = splitIntoBatches(keys);
+      const batches = splitIntoBatches(keys, MAX_KEYS_PER_CALL);
       const results = await Promise.all(
         batches.map(batch => database.getMany(batch)),
       );
       return Object.assign({}, ...results);
     },
     async setMany(entries) {
-      for (const batch of splitIntoBatches(Object.entries(entries))) {
+      const pairs = Object.entries(entries);
+      for (const batch of splitIntoBatches(pairs, MAX_KEYS_PER_CALL)) {
         await database.setMany(Object.fromEntries(batch));
       }
     },
     async removeMany(keys) {
-      for (const batch of splitIntoBatches(keys)) {
+      for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
         await database.removeMany(batch);
       }
     },
   };
-}
-
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  const batches: Item[][] = [];
-  for (let start = 0; start < items.length; start += MAX_KEYS_PER_CALL) {
-    batches.push(items.slice(start, start + MAX_KEYS_PER_CALL));
-  }
-  return batches;
 }

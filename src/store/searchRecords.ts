@@ -23,7 +23,7 @@ const UNDECOMPOSED_LETTER = new RegExp(
 const searchTextByRecord = new WeakMap<PageLink, string>();
 
 /** Removes case and accents. */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (/^[ -~]*$/.test(lowerCaseText)) {
     return lowerCaseText;

@@ -1,4 +1,5 @@
 import { flushState } from '../store/createStore';
+import { splitIntoBatches } from '../store/splitIntoBatches';
 import { TABLE_NAMES, type TableName } from '../store/storageFormat';
 import { subscribeToValues } from '../store/subscribeToValues';
 import type { Versioned } from '../store/versioning';
@@ -42,10 +43,12 @@ export function startPushing(connection: Connection): void {
 
   async function pushDueChanges(): Promise<void> {
     const batches = TABLE_NAMES.flatMap(tableName =>
-      splitIntoBatches(getDueChanges(tableName)).map(changes => ({
-        tableName,
-        changes,
-      })),
+      splitIntoBatches(getDueChanges(tableName), MAX_BATCH_SIZE).map(
+        changes => ({
+          tableName,
+          changes,
+        }),
+      ),
     );
     // A version that is not in storage would be unknown here after a restart.
     const isStored = await store.dispatch(flushState());
@@ -107,12 +110,4 @@ export function startPushing(connection: Connection): void {
     unsubscribe();
     clearTimeout(retryTimer);
   });
-}
-
-function splitIntoBatches(changes: QueuedChange[]): QueuedChange[][] {
-  const batches: QueuedChange[][] = [];
-  for (let start = 0; start < changes.length; start += MAX_BATCH_SIZE) {
-    batches.push(changes.slice(start, start + MAX_BATCH_SIZE));
-  }
-  return batches;
 }
