@@ -12,6 +12,9 @@ import type { ReaderNode } from './reader/ReaderNode';
 import { trimArticle } from './reader/trimArticle';
 import { assembleBlocks } from './sections/assembleBlocks';
 
+/** Declared as the DOM's `Document`, of which Readability uses only a part. */
+type ReadabilityDocument = ConstructorParameters<typeof Readability>[0];
+
 /** Below this length Readability retries without its filters. Its default rejects news briefs. */
 const MIN_TEXT_LENGTH = 200;
 
@@ -29,7 +32,9 @@ export function extractArticle(html: string, url: string): ParsedPage | null {
     return null;
   }
 
-  const document = documentBuilder.createDocument(page.title);
+  const document = documentBuilder.createDocument(
+    page.title,
+  ) as ReadabilityDocument;
   prepareBody(documentBuilder.body, page.headline);
   const article = new Readability(document, {
     charThreshold: MIN_TEXT_LENGTH,
