@@ -73,6 +73,17 @@ describe.each([
   });
 });
 
+it("keeps the records' owner when a stored cursor is invalid", async () => {
+  const { select, services, loadStoredState } = await createTestStore();
+  const progress = select(state => state.syncProgress);
+  const cursors = { ...progress.cursors, history: 'invalid' };
+  services.storage.values.set(
+    'syncProgress',
+    JSON.stringify({ ...progress, ownerUid: 'owner', cursors }),
+  );
+  expect((await loadStoredState()).syncProgress.ownerUid).toBe('owner');
+});
+
 it('creates no store when storage cannot be read', async () => {
   const services = createTestServices();
   jest

@@ -20,7 +20,7 @@ const MAX_EXCLUDED_COUNT = 10;
  */
 export function queryAfterCursor(
   collection: CollectionReference,
-  cursor: Cursor | null,
+  cursor: Cursor,
 ): Query {
   const orderedQuery = query(collection, orderBy('serverUpdatedAt'));
   if (cursor === null) {
@@ -41,9 +41,9 @@ export function queryAfterCursor(
 
 /** Adds the commit times of `documents` to `cursor`, and keeps the latest. */
 export function advanceCursor(
-  cursor: Cursor | null,
+  cursor: Cursor,
   documents: RemoteDocument[],
-): Cursor | null {
+): Cursor {
   const documentTimes = documents
     .map(({ data }) => data.serverUpdatedAt)
     .filter(time => time instanceof Timestamp);

@@ -21,8 +21,11 @@ const accountStatusSchema = z.enum([
 
 const serverTimeSchema = z.object({ seconds: z.int(), nanoseconds: z.int() });
 
-/** The `serverUpdatedAt` of a collection's latest stored commits, newest first. */
-const cursorSchema = z.array(serverTimeSchema).min(1);
+/**
+ * The `serverUpdatedAt` of a collection's latest stored commits, newest first.
+ * Null reads everything, which also replaces an invalid stored value.
+ */
+const cursorSchema = z.array(serverTimeSchema).min(1).nullable().catch(null);
 
 export const syncProgressSchema = z.object({
   accountStatus: accountStatusSchema,
@@ -32,9 +35,9 @@ export const syncProgressSchema = z.object({
   /** The time of the last completed pull. Null until the first. */
   lastSyncAt: timeSchema.nullable(),
   cursors: z.object({
-    bookmarks: cursorSchema.nullable(),
-    history: cursorSchema.nullable(),
-    settings: cursorSchema.nullable(),
+    bookmarks: cursorSchema,
+    history: cursorSchema,
+    settings: cursorSchema,
   }),
   /** The `updatedAt` of the last Clear all that this device has applied. */
   appliedClearVersion: timeSchema.nullable(),
@@ -66,7 +69,7 @@ export const syncProgressSlice = createSlice({
       state,
       action: PayloadAction<{
         tableName: keyof SyncProgress['cursors'];
-        cursor: Cursor | null;
+        cursor: Cursor;
       }>,
     ) {
       state.cursors[action.payload.tableName] = action.payload.cursor;
