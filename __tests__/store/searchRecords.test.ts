@@ -4,6 +4,7 @@ const RECORDS = [
   { title: 'Crème brûlée', url: 'https://recipes.example/' },
   { title: 'Łódź trams', url: 'https://transit.example/' },
   { title: 'İzmir Straße', url: 'https://maps.example/' },
+  { title: '𝐁𝐨𝐥𝐝 type', url: 'https://fonts.example/' },
 ];
 
 it.each([
@@ -11,6 +12,7 @@ it.each([
   ['cre\u0300me', ['Crème brûlée']],
   ['lodz', ['Łódź trams']],
   ['izmir strasse', ['İzmir Straße']],
+  ['bold', ['𝐁𝐨𝐥𝐝 type']],
   [' transit  trams ', ['Łódź trams']],
   ['trams recipes', []],
   ['.*', []],

@@ -24,12 +24,12 @@ const searchTextByRecord = new WeakMap<PageLink, string>();
 
 /** Removes case and accents. */
 function foldText(text: string): string {
-  const lowerCaseText = text.toLowerCase();
-  if (/^[ -~]*$/.test(lowerCaseText)) {
-    return lowerCaseText;
+  if (/^[ -~]*$/.test(text)) {
+    return text.toLowerCase();
   }
-  return lowerCaseText
+  return text
     .normalize('NFKD')
+    .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
     .replace(UNDECOMPOSED_LETTER, letter => BASE_LETTERS[letter]);
 }
