@@ -57,7 +57,7 @@ describe('tombstone', () => {
     const { phone, server } = await startAccount();
     const entries = createHistoryRecords(1000);
     phone.setOnline(false);
-    // Stored as already synced, which spares the emulator 1,000 writes.
+    // Stored as already synced, which avoids 1,000 emulator writes.
     phone.dispatch(
       mergeDocuments(
         'history',
@@ -127,7 +127,7 @@ describe('Clear all', () => {
     expect(phone.getHistory()).toEqual([]);
   });
 
-  it('from a fast clock spares the visits made after it arrived', async () => {
+  it('from a fast clock keeps the visits made after it arrived', async () => {
     const { phone, watch } = await startDevicePair();
     await dispatchWithSkew(phone, DAY_MS, clearHistory());
     await waitForSync(phone, watch);

@@ -10,7 +10,7 @@ import { createTestStore } from '../support/createTestStore';
 const SIGNED_IN = { accountStatus: 'signedIn', ownerUid: 'owner' };
 const UNAVAILABLE = { code: 'unavailable' };
 
-async function startWith({
+async function startTestSync({
   progress = SIGNED_IN,
   isOnline = true,
   loadFirebase = jest.fn().mockRejectedValue(UNAVAILABLE),
@@ -40,7 +40,7 @@ it.each([
   ],
   ['no network', { isOnline: false }, 'offline'],
 ])('does not load Firebase with %s', async (_, options, expectedStatus) => {
-  const { dispatch, select, loadFirebase } = await startWith(options);
+  const { dispatch, select, loadFirebase } = await startTestSync(options);
 
   await dispatch(addBookmark(createPage('tides')));
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
@@ -50,7 +50,7 @@ it.each([
 });
 
 it('reports noAccount in a build without Firebase settings', async () => {
-  const { select } = await startWith({ loadFirebase: null });
+  const { select } = await startTestSync({ loadFirebase: null });
 
   expect(select(selectSyncStatus)).toBe('noAccount');
 });
@@ -79,7 +79,7 @@ it.each([
   [UNAVAILABLE, 'offline'],
   [{ code: 'permission-denied' }, 'error'],
 ])('reports the failure %j as %s', async (error, expectedStatus) => {
-  const { select } = await startWith({
+  const { select } = await startTestSync({
     loadFirebase: () => Promise.reject(error),
   });
 
@@ -89,7 +89,7 @@ it.each([
 });
 
 it('reports a stalled connection as offline', async () => {
-  const { select } = await startWith({
+  const { select } = await startTestSync({
     loadFirebase: () => new Promise(() => {}),
   });
   expect(select(selectSyncStatus)).toBe('syncing');
@@ -110,7 +110,7 @@ it('doubles the retry delay up to five minutes', () => {
 
 describe('after a minute of failures', () => {
   async function startFailing() {
-    const context = await startWith();
+    const context = await startTestSync();
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
     return context;
   }

@@ -29,7 +29,7 @@ export async function deleteExpiredTombstones(
   }
 }
 
-/** The transaction spares a record that a device restores after it was read. */
+/** The transaction does not delete a record that a device restores after it was read. */
 function deletePage(pageQuery: Query): Promise<number> {
   return pageQuery.firestore.runTransaction(async transaction => {
     const page = await transaction.get(pageQuery);

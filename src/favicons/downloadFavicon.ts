@@ -28,7 +28,7 @@ export async function downloadFavicon(
         continue;
       }
       requestedUrls.add(url);
-      const response = await download(
+      const response = await downloadFile(
         http,
         url,
         'image/png,image/x-icon,*/*;q=0.5',
@@ -48,7 +48,7 @@ export async function downloadFavicon(
   if (icon !== null || iconLinks !== undefined) {
     return icon;
   }
-  const root = await download(http, rootUrl, 'text/html');
+  const root = await downloadFile(http, rootUrl, 'text/html');
   if (root === null) {
     return null;
   }
@@ -63,7 +63,7 @@ function getCandidateUrls(links: string[], baseUrl: string): string[] {
     .slice(0, MAX_LINK_COUNT);
 }
 
-async function download(
+async function downloadFile(
   http: HttpClient,
   url: string,
   accept: string,

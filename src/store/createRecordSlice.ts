@@ -18,7 +18,7 @@ export type RecordTable<Value> = ReadonlyMap<string, StoredRecord<Value>>;
 
 export interface RecordSlice<Value> {
   reducer: Reducer<RecordTable<Value>>;
-  /** Local writes, by id. Each joins the push queue. */
+  /** Local writes, by id. Each is added to the push queue. */
   editRecords: ActionCreatorWithPayload<Record<string, Value>>;
   /** Replaces records together with their sync state. */
   putRecords: ActionCreatorWithPayload<Record<string, StoredRecord<Value>>>;

@@ -6,7 +6,7 @@ import type { RootState } from './createStore';
 import type { TableName } from './storageFormat';
 import type { Versioned } from './versioning';
 
-// These two serve code that treats all tables alike, by their records' versions.
+// For generic code that needs only the `updatedAt` of a table's records.
 
 export function selectTable(
   state: RootState,

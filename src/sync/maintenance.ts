@@ -54,7 +54,7 @@ export function purgeLocalTombstones(): AppThunk {
   };
 }
 
-/** Each Clear all applies once, so one from a fast clock spares later visits. */
+/** Each Clear all applies once, so one from a fast clock does not delete later visits. */
 function applyHistoryClear(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
@@ -104,7 +104,7 @@ function groupByUrl(bookmarks: Bookmark[]): Bookmark[][] {
 
 /** The writes that leave the oldest of `group`, as a favourite if any was one. */
 function planMerge(group: Bookmark[]): BookmarkRecord[] {
-  const [survivor, ...duplicates] = [...group].sort(
+  const [oldestBookmark, ...duplicates] = [...group].sort(
     (a, b) => a.createdAt - b.createdAt || compareIds(a, b),
   );
   const writes: BookmarkRecord[] = duplicates.map(duplicate => ({
@@ -112,9 +112,12 @@ function planMerge(group: Bookmark[]): BookmarkRecord[] {
     ...TOMBSTONE_VALUES,
     updatedAt: getAutomaticEditTime(duplicate),
   }));
-  if (!survivor.isFavorite && duplicates.some(other => other.isFavorite)) {
-    const updatedAt = getAutomaticEditTime(survivor);
-    writes.push({ ...survivor, isFavorite: true, updatedAt });
+  if (
+    !oldestBookmark.isFavorite &&
+    duplicates.some(other => other.isFavorite)
+  ) {
+    const updatedAt = getAutomaticEditTime(oldestBookmark);
+    writes.push({ ...oldestBookmark, isFavorite: true, updatedAt });
   }
   return writes;
 }

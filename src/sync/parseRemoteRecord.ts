@@ -22,7 +22,7 @@ export function parseRemoteRecord(
   const schema =
     tableName === 'bookmarks' ? bookmarkRecordSchema : historyRecordSchema;
   const record = schema.safeParse(data).data;
-  // Actions carry records in plain objects, where an id such as `__proto__` is taken.
+  // Actions carry records in plain objects, where a key such as `__proto__` is reserved.
   if (record?.id !== id || id in Object.prototype) {
     return null;
   }

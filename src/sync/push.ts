@@ -64,7 +64,7 @@ export function startPushing(connection: Connection): void {
 
   async function pushQueue(): Promise<void> {
     isPushing = true;
-    // Lets the dispatching thunk finish, so that its changes go out together.
+    // Lets the dispatching thunk finish, so that its changes share a batch.
     await Promise.resolve();
     while (canPush()) {
       await pushDueChanges();

@@ -36,7 +36,7 @@ export function startSync(
     }
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     controller.abort();
     clearTimeout(connectTimer);
     clearTimeout(stallTimer);
@@ -45,8 +45,8 @@ export function startSync(
     }
   }
 
-  function restart(delayMs = 0): void {
-    disconnect();
+  function restartConnection(delayMs = 0): void {
+    closeConnection();
     const { accountStatus, ownerUid } = store.getState().syncProgress;
     if (loadFirebase === null || ownerUid === null) {
       reportStatus('noAccount');
@@ -55,12 +55,15 @@ export function startSync(
     } else if (!isOnline) {
       reportStatus('offline');
     } else {
-      connectTimer = setTimeout(() => connect(ownerUid, loadFirebase), delayMs);
+      connectTimer = setTimeout(
+        () => startConnection(ownerUid, loadFirebase),
+        delayMs,
+      );
       reportStatus('syncing');
     }
   }
 
-  async function connect(
+  async function startConnection(
     uid: string,
     loadClient: NonNullable<Services['loadFirebase']>,
   ): Promise<void> {
@@ -69,8 +72,11 @@ export function startSync(
 
     function reportFailure(error: unknown): void {
       if (!signal.aborted) {
-        disconnect();
-        connectTimer = setTimeout(() => restart(), getRetryDelay(retryCount++));
+        closeConnection();
+        connectTimer = setTimeout(
+          () => restartConnection(),
+          getRetryDelay(retryCount++),
+        );
         reportStatus(
           getErrorCode(error) === 'unavailable' ? 'offline' : 'error',
         );
@@ -97,21 +103,21 @@ export function startSync(
       syncProgress.ownerUid,
       syncSession.retryRequestCount,
     ],
-    restart,
+    restartConnection,
   );
   const unsubscribeFromConnectivity = connectivity.subscribe(isNowOnline => {
     // NetInfo also reports changes of signal strength.
     if (isNowOnline !== isOnline) {
       isOnline = isNowOnline;
       retryCount = 0;
-      restart();
+      restartConnection();
     }
   });
-  restart(STARTUP_DELAY_MS);
+  restartConnection(STARTUP_DELAY_MS);
 
   return () => {
     unsubscribeFromStore();
     unsubscribeFromConnectivity();
-    disconnect();
+    closeConnection();
   };
 }

@@ -33,7 +33,9 @@ export function getServer(uid) {
     /** Documents by id. */
     async read(name) {
       const { docs } = await getDocsFromServer(getCollection(name));
-      return Object.fromEntries(docs.map(each => [each.id, each.data()]));
+      return Object.fromEntries(
+        docs.map(snapshot => [snapshot.id, snapshot.data()]),
+      );
     },
     write(name, documentsById) {
       const batch = writeBatch(firestore);
