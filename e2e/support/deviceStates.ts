@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { AccountStatus, SyncProgress } from '../../src/sync/syncSlice';
+import type { RootState } from '../../src/store/createStore';
+import type { AccountStatus } from '../../src/sync/syncSlice';
 import { expect, type Device, type DeviceOptions } from './fixtures';
 
 /** Firebase loads lazily from here, so a route on it stalls or fails sync. */
@@ -9,7 +10,7 @@ export const CHUNK_URLS = '**/assets/*.js';
 export function createAccountOptions(
   accountStatus: AccountStatus,
 ): DeviceOptions {
-  const syncProgress: SyncProgress = {
+  const syncProgress: RootState['syncProgress'] = {
     accountStatus,
     ownerUid: 'owner',
     email: 'demo@example.org',
