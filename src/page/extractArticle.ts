@@ -39,7 +39,7 @@ export function extractArticle(html: string, url: string): ParsedPage | null {
   const article = new Readability(document, {
     charThreshold: MIN_TEXT_LENGTH,
     keepClasses: true,
-    serializer: (node: ReaderNode) => node,
+    serializer: (node: unknown) => node as ReaderNode,
   }).parse();
   const title = selectText(
     page.headline ?? '',

@@ -1,50 +1,20 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
-import {
-  DISABLED_OPACITY,
-  MIN_TOUCH_SIZE,
-  PRESSED_OPACITY,
-} from '../../../../src/styles/sizes';
+  TouchTarget,
+  type TouchTargetProps,
+} from '../../../../src/components/shared/TouchTarget';
 
-export interface PressableAreaProps extends Omit<PressableProps, 'style'> {
-  ref?: Ref<View>;
-  style?: StyleProp<ViewStyle>;
-}
+export type PressableAreaProps = TouchTargetProps;
 
-/** The base of every control: a minimum touch size, and pressed and disabled states. */
+/** A touch target that centres its content. */
 export function PressableArea({
-  role = 'button',
   style,
-  ...pressableProps
+  ...props
 }: PressableAreaProps): ReactElement {
-  return (
-    <Pressable
-      role={role}
-      style={({ pressed }) => [
-        styles.area,
-        style,
-        pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
-      ]}
-      {...pressableProps}
-    />
-  );
+  return <TouchTarget {...props} style={[styles.area, style]} />;
 }
 
 const styles = StyleSheet.create({
-  area: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
+  area: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -7,12 +7,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { TouchTarget } from '../../../../src/components/shared/TouchTarget';
 import { Icon, type IconName } from '../../../../src/components/shared/Icon';
 import { spacing } from '../../../../src/styles/sizes';
 import { useScreenShape } from '../hooks/useScreenShape';
 import { buttonColors, type ButtonVariant } from '../styles/buttonColors';
 import { MAX_CONTROL_FONT_SCALE, textStyles } from '../styles/textStyles';
-import { WatchPressable } from './WatchPressable';
 
 export const EDGE_BUTTON_MARGIN = 3;
 const DEFAULT_HEIGHT = 45;
@@ -50,7 +50,7 @@ export function EdgeButton({
     : screen.width - 2 * spacing.xl;
 
   return (
-    <WatchPressable
+    <TouchTarget
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
@@ -76,7 +76,7 @@ export function EdgeButton({
           </Text>
         )}
       </View>
-    </WatchPressable>
+    </TouchTarget>
   );
 }
 

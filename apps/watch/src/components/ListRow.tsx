@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View, type AccessibilityProps } from 'react-native';
+import { TouchTarget } from '../../../../src/components/shared/TouchTarget';
 import { Icon, type IconName } from '../../../../src/components/shared/Icon';
 import { watchColors } from '../../../../src/styles/colors';
 import { radii } from '../../../../src/styles/sizes';
 import { useScreenShape } from '../hooks/useScreenShape';
 import { textStyles } from '../styles/textStyles';
-import { WatchPressable } from './WatchPressable';
 
 export const ROW_MARGIN = 10;
 const NARROW_WIDTH_LIMIT = 210;
@@ -37,7 +37,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { width, isRound } = useScreenShape();
   return (
-    <WatchPressable
+    <TouchTarget
       aria-label={detail ? `${title}, ${detail}` : title}
       {...pressableProps}
       style={[
@@ -65,7 +65,7 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-    </WatchPressable>
+    </TouchTarget>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchTarget } from '../../../../src/components/shared/TouchTarget';
 import { Icon, type IconName } from '../../../../src/components/shared/Icon';
 import { radii, spacing } from '../../../../src/styles/sizes';
 import { buttonColors, type ButtonVariant } from '../styles/buttonColors';
 import { textStyles } from '../styles/textStyles';
-import { WatchPressable } from './WatchPressable';
 
 interface PillButtonProps {
   label: string;
@@ -27,7 +27,7 @@ export function PillButton({
 }: PillButtonProps): ReactElement {
   const colors = buttonColors[variant];
   return (
-    <WatchPressable
+    <TouchTarget
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
@@ -40,7 +40,7 @@ export function PillButton({
       >
         {label}
       </Text>
-    </WatchPressable>
+    </TouchTarget>
   );
 }
 

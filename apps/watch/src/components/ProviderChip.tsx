@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { TouchTarget } from '../../../../src/components/shared/TouchTarget';
 import { useAppSelector } from '../../../../src/hooks/useStore';
 import { strings } from '../../../../src/localization/strings';
 import { selectSearchProvider } from '../../../../src/settings/settingsSelectors';
@@ -8,7 +9,6 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../../../src/styles/sizes';
 import { useScreenShape } from '../hooks/useScreenShape';
 import { textStyles } from '../styles/textStyles';
 import { Clock } from './Clock';
-import { WatchPressable } from './WatchPressable';
 
 /** The longest provider name that fits on one line after "Search with". */
 const MAX_INLINE_NAME_LENGTH = 10;
@@ -33,7 +33,7 @@ export function ProviderChip({ onPress }: { onPress(): void }): ReactElement {
           <Clock />
         </View>
       )}
-      <WatchPressable
+      <TouchTarget
         aria-label={`${searchWith} ${name}`}
         onPress={onPress}
         style={[styles.target, isCompact && styles.compactTarget]}
@@ -47,7 +47,7 @@ export function ProviderChip({ onPress }: { onPress(): void }): ReactElement {
             {`${searchWith}${isInline ? ' ' : '\n'}${name}`}
           </Text>
         </View>
-      </WatchPressable>
+      </TouchTarget>
     </View>
   );
 }

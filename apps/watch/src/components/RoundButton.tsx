@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { TouchTarget } from '../../../../src/components/shared/TouchTarget';
 import { Icon, type IconName } from '../../../../src/components/shared/Icon';
 import { watchColors } from '../../../../src/styles/colors';
 import { MIN_TOUCH_SIZE, radii } from '../../../../src/styles/sizes';
 import { buttonColors, type ButtonVariant } from '../styles/buttonColors';
 import { MAX_CONTROL_FONT_SCALE, textStyles } from '../styles/textStyles';
-import { WatchPressable } from './WatchPressable';
 
 interface RoundButtonProps {
   icon: IconName;
@@ -35,7 +35,7 @@ export function RoundButton({
     backgroundColor: colors.background,
   };
   return (
-    <WatchPressable
+    <TouchTarget
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
@@ -52,7 +52,7 @@ export function RoundButton({
           {label}
         </Text>
       )}
-    </WatchPressable>
+    </TouchTarget>
   );
 }
 

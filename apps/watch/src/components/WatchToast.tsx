@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { TouchTarget } from '../../../../src/components/shared/TouchTarget';
 import type { ToastViewProps } from '../../../../src/components/shared/Toast';
 import { watchColors } from '../../../../src/styles/colors';
 import { spacing, TRANSITION_DURATION_MS } from '../../../../src/styles/sizes';
 import { textStyles } from '../styles/textStyles';
-import { WatchPressable } from './WatchPressable';
 
 /** A pill in the lower half. Only a toast with an action takes touches. */
 export function WatchToast({
@@ -20,7 +20,7 @@ export function WatchToast({
       style={styles.container}
     >
       {action ? (
-        <WatchPressable
+        <TouchTarget
           aria-label={action.label}
           onPress={() => {
             onDismiss();
@@ -30,7 +30,7 @@ export function WatchToast({
         >
           {messageText}
           <Text style={[textStyles.title, styles.action]}>{action.label}</Text>
-        </WatchPressable>
+        </TouchTarget>
       ) : (
         <View style={[styles.pill, styles.passivePill]}>{messageText}</View>
       )}

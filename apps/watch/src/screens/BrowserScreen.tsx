@@ -6,9 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addBookmark } from '../../../../src/bookmarks/bookmarkThunks';
-import { useShowToast } from '../../../../src/components/shared/Toast';
-import { useAppDispatch } from '../../../../src/hooks/useStore';
+import { useBookmarkActions } from '../../../../src/hooks/useBookmarkActions';
 import { strings } from '../../../../src/localization/strings';
 import { getSearchQuery } from '../../../../src/url/getSearchQuery';
 import { normalizeUrl } from '../../../../src/url/webUrl';
@@ -51,8 +49,7 @@ function BrowserSession({
   route,
   routeUrl,
 }: BrowserScreenProps & { routeUrl: string }): ReactElement {
-  const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const { bookmarkPage } = useBookmarkActions();
   const openAddressEntry = useAddressEntry();
   const browser = useBrowser(routeUrl);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -90,13 +87,6 @@ function BrowserSession({
     }
   }
 
-  async function bookmarkPage(): Promise<void> {
-    if (browser.shownPage !== null) {
-      const result = await dispatch(addBookmark(browser.shownPage));
-      showToast({ message: strings.common.bookmarkResults[result] });
-    }
-  }
-
   return (
     <WatchScreen
       onBack={goBack}
@@ -127,7 +117,9 @@ function BrowserSession({
               getSearchQuery(browser.url) ?? browser.url,
             )
           }
-          onAddBookmark={bookmarkPage}
+          onAddBookmark={() =>
+            browser.shownPage && bookmarkPage(browser.shownPage)
+          }
           onCloseBrowser={closeBrowser}
           onDismiss={() => setIsSheetOpen(false)}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { TouchTarget } from '../../../../../src/components/shared/TouchTarget';
 import { Icon } from '../../../../../src/components/shared/Icon';
 import { strings } from '../../../../../src/localization/strings';
 import { elideHost } from '../../../../../src/page/session/elideHost';
@@ -8,7 +9,6 @@ import { spacing } from '../../../../../src/styles/sizes';
 import { getDisplayHost } from '../../../../../src/url/webUrl';
 import { useScreenShape } from '../../hooks/useScreenShape';
 import { textStyles } from '../../styles/textStyles';
-import { WatchPressable } from '../WatchPressable';
 import { useAddressBarHeight } from './useAddressBarHeight';
 
 /** From the top of the screen to the middle of the host's line, in dp. */
@@ -48,7 +48,7 @@ export function AddressBar({
   const color = isSecure ? secureColor : watchColors.onWarningContainer;
 
   return (
-    <WatchPressable
+    <TouchTarget
       aria-label={
         variant === 'page' ? pageActions(description) : editAddress(description)
       }
@@ -78,7 +78,7 @@ export function AddressBar({
           </Text>
         </View>
       </View>
-    </WatchPressable>
+    </TouchTarget>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { TouchTarget } from '../../../../../src/components/shared/TouchTarget';
 import { useAppDispatch, useAppStore } from '../../../../../src/hooks/useStore';
 import { strings } from '../../../../../src/localization/strings';
 import {
@@ -9,7 +10,6 @@ import {
 import { watchColors } from '../../../../../src/styles/colors';
 import { spacing } from '../../../../../src/styles/sizes';
 import { textStyles } from '../../styles/textStyles';
-import { WatchPressable } from '../WatchPressable';
 
 /** Shows on its first mount on this device, until it is tapped or unmounted. */
 export function LoginTip(): ReactElement | null {
@@ -31,14 +31,14 @@ export function LoginTip(): ReactElement | null {
   }
   return (
     <View role="alert" style={styles.panel}>
-      <WatchPressable
+      <TouchTarget
         aria-label={`${message} ${dismiss}`}
         onPress={() => setIsVisible(false)}
         style={styles.content}
       >
         <Text style={[textStyles.caption, styles.message]}>{message}</Text>
         <Text style={[textStyles.title, styles.action]}>{dismiss}</Text>
-      </WatchPressable>
+      </TouchTarget>
     </View>
   );
 }

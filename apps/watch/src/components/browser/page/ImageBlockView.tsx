@@ -6,6 +6,7 @@ import {
   View,
   type ImageLoadEvent,
 } from 'react-native';
+import { TouchTarget } from '../../../../../../src/components/shared/TouchTarget';
 import { Icon } from '../../../../../../src/components/shared/Icon';
 import { useAppSelector } from '../../../../../../src/hooks/useStore';
 import { strings } from '../../../../../../src/localization/strings';
@@ -18,7 +19,6 @@ import { selectSettings } from '../../../../../../src/settings/settingsSelectors
 import { watchColors } from '../../../../../../src/styles/colors';
 import { radii, spacing } from '../../../../../../src/styles/sizes';
 import { useScreenShape } from '../../../hooks/useScreenShape';
-import { WatchPressable } from '../../WatchPressable';
 import { PageCard } from './PageCard';
 import { usePageContext } from './PageContext';
 
@@ -100,14 +100,14 @@ export function ImageBlockView({
       {href === undefined ? (
         image
       ) : (
-        <WatchPressable
+        <TouchTarget
           role="link"
           aria-label={label}
           onPress={() => openLink(href)}
           style={styles.link}
         >
           {image}
-        </WatchPressable>
+        </TouchTarget>
       )}
       {block.isCaptionVisible && (
         <Text style={[pageStyles.note, styles.caption]}>{block.caption}</Text>

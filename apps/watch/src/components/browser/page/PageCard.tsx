@@ -1,16 +1,16 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { TouchTarget } from '../../../../../../src/components/shared/TouchTarget';
 import { watchColors } from '../../../../../../src/styles/colors';
 import { radii, spacing } from '../../../../../../src/styles/sizes';
-import { WatchPressable } from '../../WatchPressable';
 import { CARD_OUTSET } from './pageStyles';
 
 /** A full-width touch target within a page: a link or a form field. */
 export function PageCard({
   style,
   ...props
-}: ComponentProps<typeof WatchPressable>): ReactElement {
-  return <WatchPressable {...props} style={[styles.card, style]} />;
+}: ComponentProps<typeof TouchTarget>): ReactElement {
+  return <TouchTarget {...props} style={[styles.card, style]} />;
 }
 
 const styles = StyleSheet.create({

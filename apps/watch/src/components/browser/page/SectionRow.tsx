@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { TouchTarget } from '../../../../../../src/components/shared/TouchTarget';
 import {
   Icon,
   type IconName,
@@ -11,7 +12,6 @@ import type {
 } from '../../../../../../src/page/pageModel';
 import { watchColors } from '../../../../../../src/styles/colors';
 import { radii, spacing } from '../../../../../../src/styles/sizes';
-import { WatchPressable } from '../../WatchPressable';
 import { usePageContext } from './PageContext';
 
 const ROLE_ICONS: Record<SectionRole, IconName> = {
@@ -39,7 +39,7 @@ export function SectionRow({
     ? watchColors.onAccentContainer
     : watchColors.secondaryText;
   return (
-    <WatchPressable
+    <TouchTarget
       aria-label={label}
       aria-expanded={isExpanded}
       onPress={() => setSectionExpanded(section.id, !isExpanded)}
@@ -59,7 +59,7 @@ export function SectionRow({
           color={color}
         />
       </View>
-    </WatchPressable>
+    </TouchTarget>
   );
 }
 

@@ -1,29 +1,32 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import {
   DISABLED_OPACITY,
   MIN_TOUCH_SIZE,
   PRESSED_OPACITY,
-} from '../../../../src/styles/sizes';
+} from '../../styles/sizes';
 
-type WatchPressableProps = Omit<PressableProps, 'style'> & {
+export interface TouchTargetProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
-};
+}
 
-/** A button with the minimum touch size and the pressed and disabled states. */
-export function WatchPressable({
+/** The base of every control: a minimum touch size, and pressed and disabled states. */
+export function TouchTarget({
+  role = 'button',
   style,
   ...props
-}: WatchPressableProps): ReactElement {
+}: TouchTargetProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      role={role}
       {...props}
       style={({ pressed }) => [
         styles.target,
