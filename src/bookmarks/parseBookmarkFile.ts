@@ -32,6 +32,14 @@ class FlatParser extends Parser {
 }
 
 /** Reads a browser's or Pocket's HTML export, in document order. */
+export function parseBookmarkFile(html: string): BookmarkFile {
+  const parser = createBookmarkFileParser();
+  parser.write(html);
+  parser.end();
+  return parser.file;
+}
+
+/** The incremental form of `parseBookmarkFile`, for showing progress. */
 export function createBookmarkFileParser(): BookmarkFileParser {
   const file: BookmarkFile = { bookmarks: [], skippedCount: 0 };
   let openLink: { url: string; title: string; isFavorite: boolean } | null =
