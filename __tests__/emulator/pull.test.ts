@@ -8,6 +8,7 @@ import {
 } from '../../src/bookmarks/bookmarkThunks';
 import { writeHistory } from '../../src/history/historyThunks';
 import { indexById } from '../../src/store/createRecordSlice';
+import { MAX_RESULT_COUNT } from '../../src/sync/listenToChanges';
 import { PULL_PAGE_SIZE, pullAllRecords } from '../../src/sync/pull';
 import { selectLastSyncAt } from '../../src/sync/syncSelectors';
 import { updateProgress } from '../../src/sync/syncSlice';
@@ -62,6 +63,19 @@ describe('pull', () => {
     await waitForSync(phone, watch);
 
     expect(watch.proxy.countOccurrences('requests', 'isFavorite')).toBe(0);
+  });
+
+  it('misses no write while a full listener restarts', async () => {
+    const { phone, watch } = await startDevicePair();
+    const entries = createHistoryRecords(MAX_RESULT_COUNT * 3);
+
+    for (const entry of entries) {
+      await phone.dispatch(writeHistory([entry]));
+      await sleep(10);
+    }
+    await waitForSync(phone, watch);
+
+    expect(watch.getHistory()).toHaveLength(entries.length);
   });
 
   it('downloads only changed documents after a restart', async () => {
