@@ -31,7 +31,7 @@ const useStyles = createThemedStyles(colors =>
     track: {
       height: spacing.sm,
       borderRadius: radii.pill,
-      backgroundColor: colors.accentContainer,
+      backgroundColor: colors.inset,
     },
     fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.accent },
   }),
