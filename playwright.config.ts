@@ -25,7 +25,7 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'screenshots/**',
+  testIgnore: ['screenshots/**', 'timing/**'],
   outputDir: `${outputDirectory}/test-results`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

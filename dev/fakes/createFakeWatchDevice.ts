@@ -1,12 +1,12 @@
 import { Image } from 'react-native';
 import type {
   ComplicationContent,
-  Services,
+  AppServices,
   WatchServices,
 } from '../../src/services/Services';
 import { createEmitter, type Emitter } from './createEmitter';
 
-export type WatchDeviceServices = Omit<WatchServices, keyof Services>;
+export type WatchDeviceServices = Omit<WatchServices, keyof AppServices>;
 
 /** A call that the app made to the device. */
 export type WatchDeviceEvent =
