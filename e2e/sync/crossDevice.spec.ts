@@ -1,4 +1,9 @@
-import { getRow, openSection } from '../phone/phoneActions';
+import {
+  createBookmarkFile,
+  createPages,
+  getRow,
+  openSection,
+} from '../phone/phoneActions';
 import {
   expect,
   test as baseTest,
@@ -72,4 +77,21 @@ test('a search provider chosen on the phone appears on the watch', async ({
   await phone.tap(phone.page.getByRole('radio', { name: 'Bing' }));
 
   await expect(watch.getButton('Search with Bing')).toBeVisible();
+});
+
+test('a change that follows a large import reaches the watch', async ({
+  devices: { watch, phone },
+}) => {
+  await phone.tapButton('Import bookmarks');
+  await phone.pickFile(
+    phone.getButton('Choose file'),
+    createBookmarkFile(createPages(100)),
+  );
+  await phone.tapButton('View bookmarks');
+  await watch.tapButton('Bookmarks');
+  await expect(watch.getButton(/^Page 1\b/)).toBeVisible();
+
+  await phone.swipe('left', getRow(phone, 'Page 1'));
+
+  await expect(watch.getButton(/^Page 1\b/)).toBeHidden();
 });
