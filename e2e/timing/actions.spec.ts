@@ -23,6 +23,7 @@ test('watch actions', async ({ openWatch }) => {
     'Watch',
     recordCount => openWatch(createSeed(recordCount)),
     async (watch, timeAction) => {
+      await expect(watch.getButton('Bookmarks')).toBeVisible();
       await timeAction('Open the keyboard', () => openKeyboard(watch));
       await timeAction('Type 11 characters', () =>
         typeOnKeyboard(watch, 'example.org'),
@@ -62,6 +63,7 @@ test('phone actions', async ({ openPhone }) => {
     'Phone',
     recordCount => openPhone(createSeed(recordCount)),
     async (phone, timeAction) => {
+      await expect(getRow(phone, 'Page 1')).toBeVisible();
       await timeAction('Make a favourite', () =>
         phone.tapButton('Add to favourites: Page 2'),
       );
