@@ -21,6 +21,7 @@ import {
   MINUTE_MS,
 } from '../support/createRecords';
 import { createTestStore } from '../support/createTestStore';
+import { getStoredRecords } from '../support/getStoredRecords';
 import {
   dispatchWithSkew,
   startAccount,
@@ -198,7 +199,9 @@ describe('full pull of two pages', () => {
   it('reads both, although their documents share a timestamp', async () => {
     const { store } = await pullTwoPages();
 
-    expect(store.getState().history.size).toBe(PULL_PAGE_SIZE + 1);
+    expect(
+      Object.keys(getStoredRecords(store.getState().history)),
+    ).toHaveLength(PULL_PAGE_SIZE + 1);
   });
 
   it('reports progress between them, so a slow link is not shown as offline', async () => {

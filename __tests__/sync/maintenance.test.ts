@@ -17,6 +17,7 @@ import {
   DAY_MS,
 } from '../support/createRecords';
 import { createTestStore } from '../support/createTestStore';
+import { getStoredRecords } from '../support/getStoredRecords';
 
 const url = 'https://example.org/';
 
@@ -67,7 +68,7 @@ it('merges duplicates with the previous updatedAt plus one', async () => {
 
   dispatch(runMaintenance());
 
-  expect(Object.fromEntries(select(state => state.bookmarks))).toMatchObject({
+  expect(getStoredRecords(select(state => state.bookmarks))).toMatchObject({
     a: { record: { isFavorite: true, updatedAt: 11 } },
     b: { record: { ...TOMBSTONE_VALUES, updatedAt: 21 } },
   });
@@ -97,7 +98,9 @@ describe('purgeLocalTombstones', () => {
 
     dispatch(purgeLocalTombstones());
 
-    expect([...select(state => state.history).keys()]).toEqual(expectedIds);
+    expect(
+      Object.keys(getStoredRecords(select(state => state.history))),
+    ).toEqual(expectedIds);
   });
 
   it('runs after start-up', async () => {
@@ -110,6 +113,6 @@ describe('purgeLocalTombstones', () => {
     await jest.advanceTimersByTimeAsync(MAINTENANCE_DELAY_MS);
     stop();
 
-    expect(store.getState().history.size).toBe(0);
+    expect(getStoredRecords(store.getState().history)).toEqual({});
   });
 });

@@ -2,6 +2,7 @@ import { writeBookmarks } from '../../src/bookmarks/bookmarkThunks';
 import { mergeDocuments } from '../../src/sync/mergeDocuments';
 import { createBookmarkRecord } from '../support/createRecords';
 import { createTestStore } from '../support/createTestStore';
+import { getStoredRecords } from '../support/getStoredRecords';
 
 function mergeBookmark(id, overrides) {
   return mergeDocuments('bookmarks', [
@@ -75,5 +76,5 @@ it.each([
 
   dispatch(mergeBookmark(id, overrides));
 
-  expect(select(state => state.bookmarks.size)).toBe(0);
+  expect(getStoredRecords(select(state => state.bookmarks))).toEqual({});
 });

@@ -3,18 +3,7 @@ import {
   type ActionCreatorWithPayload,
   type Reducer,
 } from '@reduxjs/toolkit';
-
-/** A record with its sync state. Both are stored under one key, so atomically. */
-export interface StoredRecord<Value> {
-  record: Value;
-  /** Whether this version is in the push queue. */
-  isQueued: boolean;
-  /** Whether the server has ever held a version of this record. */
-  isAcknowledged: boolean;
-}
-
-/** Stored records by id. A Map of thousands copies and iterates faster than an object. */
-export type RecordTable<Value> = ReadonlyMap<string, StoredRecord<Value>>;
+import { RecordTable, type StoredRecord } from './RecordTable';
 
 export interface RecordSlice<Value> {
   reducer: Reducer<RecordTable<Value>>;
@@ -26,10 +15,6 @@ export interface RecordSlice<Value> {
   dropRecords: ActionCreatorWithPayload<string[]>;
 }
 
-/**
- * The reducer copies the table itself, because Immer's drafting and freezing
- * would visit each of its thousands of records.
- */
 export function createRecordSlice<Value>(name: string): RecordSlice<Value> {
   const editRecords = createAction<Record<string, Value>>(`${name}/edit`);
   const putRecords = createAction<Record<string, StoredRecord<Value>>>(
@@ -37,26 +22,23 @@ export function createRecordSlice<Value>(name: string): RecordSlice<Value> {
   );
   const dropRecords = createAction<string[]>(`${name}/drop`);
 
-  const reducer: Reducer<RecordTable<Value>> = (table = new Map(), action) => {
+  const reducer: Reducer<RecordTable<Value>> = (
+    table = new RecordTable(),
+    action,
+  ) => {
     if (editRecords.match(action)) {
-      const nextTable = new Map(table);
-      for (const [id, record] of Object.entries(action.payload)) {
-        const isAcknowledged = table.get(id)?.isAcknowledged ?? false;
-        nextTable.set(id, { record, isQueued: true, isAcknowledged });
-      }
-      return nextTable;
+      return table.withEntries(
+        Object.entries(action.payload).map(([id, record]) => {
+          const isAcknowledged = table.get(id)?.isAcknowledged ?? false;
+          return [id, { record, isQueued: true, isAcknowledged }];
+        }),
+      );
     }
     if (putRecords.match(action)) {
-      const nextTable = new Map(table);
-      for (const [id, storedRecord] of Object.entries(action.payload)) {
-        nextTable.set(id, storedRecord);
-      }
-      return nextTable;
+      return table.withEntries(Object.entries(action.payload));
     }
     if (dropRecords.match(action)) {
-      const nextTable = new Map(table);
-      action.payload.forEach(id => nextTable.delete(id));
-      return nextTable;
+      return table.withEntries(action.payload.map(id => [id, undefined]));
     }
     return table;
   };

@@ -1,44 +1,53 @@
-import type { RecordTable } from './createRecordSlice';
+import { RecordTable } from './RecordTable';
 
-/** Above this many changes, one sort is faster than inserting each. */
-const MAX_INSERTION_COUNT = 16;
+/** Above this many changes, one sort is faster than splicing each. */
+const MAX_SPLICE_COUNT = 16;
 
 type TableWithTombstones<Value> = RecordTable<Value | { deleted: true }>;
 
 /**
  * Returns a function that lists a table's live records in order. It starts from
- * its previous result, so an edit takes linear time instead of a full sort.
+ * its previous result, so an edit moves one record instead of sorting all.
  */
-export function createRecordSorter<
-  Value extends { id: string; deleted: false },
->(
+export function createRecordSorter<Value extends { deleted: false }>(
   compare: (a: Value, b: Value) => number,
 ): (table: TableWithTombstones<Value>) => Value[] {
-  let previousTable: TableWithTombstones<Value> = new Map();
-  let previousRecords: Value[] = [];
+  let previousTable: TableWithTombstones<Value> = new RecordTable();
+  let sortedRecords: Value[] = [];
 
   return table => {
-    const records = previousRecords.filter(
-      record => table.get(record.id)?.record === record,
-    );
-    const changedRecords: Value[] = [];
-    table.forEach(({ record }, id) => {
-      if (!record.deleted && record !== previousTable.get(id)?.record) {
-        changedRecords.push(record);
+    const removedRecords: Value[] = [];
+    const addedRecords: Value[] = [];
+    for (const { previous, current } of table.getChanges(previousTable)) {
+      if (previous?.record === current?.record) {
+        continue;
       }
-    });
+      if (previous?.record.deleted === false) {
+        removedRecords.push(previous.record);
+      }
+      if (current?.record.deleted === false) {
+        addedRecords.push(current.record);
+      }
+    }
     previousTable = table;
 
-    if (changedRecords.length > MAX_INSERTION_COUNT) {
-      previousRecords = records.concat(changedRecords).sort(compare);
-    } else if (
-      changedRecords.length > 0 ||
-      records.length < previousRecords.length
-    ) {
-      changedRecords.forEach(record => insertSorted(records, record, compare));
-      previousRecords = records;
+    const changeCount = removedRecords.length + addedRecords.length;
+    if (changeCount > MAX_SPLICE_COUNT) {
+      const removedSet = new Set(removedRecords);
+      sortedRecords = sortedRecords
+        .filter(record => !removedSet.has(record))
+        .concat(addedRecords)
+        .sort(compare);
+    } else if (changeCount > 0) {
+      sortedRecords = sortedRecords.slice();
+      for (const record of removedRecords) {
+        sortedRecords.splice(sortedRecords.indexOf(record), 1);
+      }
+      for (const record of addedRecords) {
+        insertSorted(sortedRecords, record, compare);
+      }
     }
-    return previousRecords;
+    return sortedRecords;
   };
 }
 

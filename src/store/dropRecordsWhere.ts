@@ -1,4 +1,4 @@
-import type { StoredRecord } from './createRecordSlice';
+import type { StoredRecord } from './RecordTable';
 import type { AppThunk } from './createStore';
 import { getTableActions, selectTable } from './recordTables';
 import type { TableName } from './storageFormat';

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../services/Services';
 import { parseStoredJson } from './parseStoredJson';
+import { RecordTable } from './RecordTable';
 import { removeAccountKeys } from './removeAccountKeys';
 import type { RootState } from './rootReducer';
 import {
@@ -49,16 +50,14 @@ async function readTable(
   storage: KeyValueStorage,
   tableName: TableName,
   allKeys: string[],
-): Promise<Map<string, unknown>> {
+): Promise<RecordTable<unknown>> {
   const prefix = getRecordKey(tableName, '');
   const keys = allKeys.filter(key => key.startsWith(prefix));
   const values = await storage.getMany(keys);
-  const table = new Map<string, unknown>();
-  for (const key of keys) {
-    const storedRecord = parseStoredJson(values[key], TABLE_SCHEMAS[tableName]);
-    if (storedRecord !== undefined) {
-      table.set(key.slice(prefix.length), storedRecord);
-    }
-  }
-  return table;
+  return new RecordTable().withEntries(
+    keys.map(key => [
+      key.slice(prefix.length),
+      parseStoredJson(values[key], TABLE_SCHEMAS[tableName]),
+    ]),
+  );
 }

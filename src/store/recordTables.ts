@@ -1,8 +1,9 @@
 import { bookmarksSlice } from '../bookmarks/bookmarksSlice';
 import { historySlice } from '../history/historySlice';
 import { settingsSlice } from '../settings/settingsSlice';
-import type { RecordSlice, RecordTable } from './createRecordSlice';
+import type { RecordSlice } from './createRecordSlice';
 import type { RootState } from './createStore';
+import type { RecordTable } from './RecordTable';
 import type { TableName } from './storageFormat';
 import type { Versioned } from './versioning';
 

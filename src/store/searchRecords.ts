@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { PageLink } from './recordFields';
 
 /** Letters whose accent is not a combining mark, so that NFD keeps it. */
@@ -22,6 +23,10 @@ const UNDECOMPOSED_LETTER = new RegExp(
 /** Records are immutable, so each is folded once for all keystrokes. */
 const searchTextByRecord = new WeakMap<PageLink, string>();
 
+const getSearchTexts = weakMapMemoize((records: PageLink[]) =>
+  records.map(getSearchText),
+);
+
 /** Removes case and accents. */
 function foldText(text: string): string {
   if (/^[ -~]*$/.test(text)) {
@@ -39,12 +44,14 @@ export function searchRecords<Value extends PageLink>(
   records: Value[],
   query: string,
 ): Value[] {
-  const words = foldText(query).match(/\S+/g) ?? [];
-  let matches = records;
-  for (const word of words) {
-    matches = matches.filter(record => getSearchText(record).includes(word));
+  const words = foldText(query).match(/\S+/g);
+  if (words === null) {
+    return records;
   }
-  return matches;
+  const texts = getSearchTexts(records);
+  return records.filter((_record, index) =>
+    words.every(word => texts[index].includes(word)),
+  );
 }
 
 function getSearchText(record: PageLink): string {

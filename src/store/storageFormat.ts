@@ -4,13 +4,16 @@ import { historyRecordSchema } from '../history/historySlice';
 import { settingsRecordSchema } from '../settings/settingsSlice';
 import { syncProgressSchema } from '../sync/syncSlice';
 import { deviceStateSchema } from './deviceSlice';
+import type { StoredRecord } from './RecordTable';
 
 export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'formatVersion';
 /** Present while a sign-out removes the account's data. */
 export const REMOVAL_MARKER_KEY = 'isRemovingAccountData';
 
-function createStoredRecordSchema(recordSchema: z.ZodType): z.ZodType {
+function createStoredRecordSchema(
+  recordSchema: z.ZodType,
+): z.ZodType<StoredRecord<unknown>> {
   return z.object({
     record: recordSchema,
     isQueued: z.boolean(),

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../services/Services';
 import { removeAccountData } from '../sync/syncSlice';
+import { selectTable } from './recordTables';
 import { removeAccountKeys } from './removeAccountKeys';
 import { rootReducer, type RootState } from './rootReducer';
 import {
@@ -41,21 +42,16 @@ async function writeDifferences(
   const removedKeys: string[] = [];
 
   for (const name of TABLE_NAMES) {
-    const table = state[name];
-    const storedTable = storedState[name];
-    if (table === storedTable) {
-      continue;
-    }
-    table.forEach((storedRecord, id) => {
-      if (storedRecord !== storedTable.get(id)) {
-        changedEntries[getRecordKey(name, id)] = JSON.stringify(storedRecord);
-      }
-    });
-    storedTable.forEach((_storedRecord, id) => {
-      if (!table.has(id)) {
+    const storedTable = selectTable(storedState, name);
+    for (const { id, current } of selectTable(state, name).getChanges(
+      storedTable,
+    )) {
+      if (current === undefined) {
         removedKeys.push(getRecordKey(name, id));
+      } else {
+        changedEntries[getRecordKey(name, id)] = JSON.stringify(current);
       }
-    });
+    }
   }
   for (const name of VALUE_NAMES) {
     if (state[name] !== storedState[name]) {

@@ -1,4 +1,4 @@
-import type { StoredRecord } from '../store/createRecordSlice';
+import type { StoredRecord } from '../store/RecordTable';
 import type { AppThunk } from '../store/createStore';
 import { getTableActions, selectTable } from '../store/recordTables';
 import type { TableName } from '../store/storageFormat';

@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import type { RecordTable } from '../store/createRecordSlice';
+import type { RecordTable } from '../store/RecordTable';
 import type { RootState } from '../store/createStore';
 import { TABLE_NAMES, type TableName } from '../store/storageFormat';
 import type { Versioned } from '../store/versioning';

@@ -22,6 +22,7 @@ import { createTestServices } from '../../support/createTestServices';
 import { addCleanup } from './cleanups';
 import { getServer, HOSTS } from './server';
 import { waitUntil } from './waitUntil';
+import { getStoredRecords } from '../../support/getStoredRecords';
 
 export function createCredentials() {
   return { email: `${randomUUID()}@example.org`, password: 'test password' };
@@ -109,10 +110,9 @@ export function waitForStatus(device, status) {
 export function getRecords(device) {
   return Object.fromEntries(
     TABLE_NAMES.flatMap(name =>
-      [...device.select(state => state[name])].map(([id, { record }]) => [
-        `${name}/${id}`,
-        record,
-      ]),
+      Object.entries(getStoredRecords(device.select(state => state[name]))).map(
+        ([id, { record }]) => [`${name}/${id}`, record],
+      ),
     ),
   );
 }
