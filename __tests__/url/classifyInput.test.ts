@@ -45,7 +45,7 @@ it.each([
   });
 });
 
-it.each(['htp://example.org', 'JavaScript:alert(1)', 'tel:555'])(
+it.each(['htp://example.org', 'VBScript:MsgBox(1)', 'tel:555'])(
   'refuses the scheme of %s',
   input => {
     expect(classifyInput(input, TEMPLATE).kind).toBe('unsupportedScheme');

@@ -15,14 +15,14 @@ export const account = {
   forgotPassword: 'Forgot password?',
   resetPassword: 'Reset password',
   sendResetLink: 'Send reset link',
-  describeResetLink: (email: string) =>
+  describeResetLink: (email: string): string =>
     `If ${email} has an account, a reset link is on its way.`,
-  describePasswordRule: (minLength: number) =>
+  describePasswordRule: (minLength: number): string =>
     `Use at least ${minLength} characters.`,
   signOutQuestion: 'Sign out?',
   signOutMessage:
     'Your bookmarks and history leave this device and stay in your account.',
-  describeUnsentWarning: (count: number) =>
+  describeUnsentWarning: (count: number): string =>
     `${formatChangeCount(count)} not synced yet will be lost.`,
   otherAccountWarning:
     'Signing in to a different account removes the bookmarks and history on this device.',
@@ -61,7 +61,8 @@ export const account = {
     deleting: 'This account is being deleted.',
   },
   neverSynced: 'Not synced yet',
-  describeLastSync: (day: string, time: string) => `Last sync: ${day}, ${time}`,
-  describeUnsentChanges: (count: number) =>
+  describeLastSync: (day: string, time: string): string =>
+    `Last sync: ${day}, ${time}`,
+  describeUnsentChanges: (count: number): string =>
     `${formatChangeCount(count)} waiting`,
 };
