@@ -17,8 +17,9 @@ export const selectBookmarksByUrl = createSelector(
     new Map(bookmarks.map(bookmark => [bookmark.url, bookmark])),
 );
 
-export function selectBookmark(state: RootState, id: string): Bookmark | null {
-  const record = state.bookmarks.get(id)?.record;
+/** Null when `id` is absent, unknown or deleted. */
+export function selectBookmark(state: RootState, id?: string): Bookmark | null {
+  const record = id ? state.bookmarks.get(id)?.record : undefined;
   return record && !record.deleted ? record : null;
 }
 
