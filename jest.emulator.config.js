@@ -11,6 +11,8 @@ module.exports = {
   roots: ['<rootDir>/__tests__/emulator'],
   testMatch: ['**/*.test.ts'],
   testTimeout: 180_000,
+  // These tests mostly wait for the emulators, so workers can outnumber cores.
+  maxWorkers: 3,
   transform: {
     '\\.(ts|js|mjs)$': [
       'babel-jest',
