@@ -22,10 +22,20 @@ async function getCenterY(locator: Locator): Promise<number> {
   return box ? box.y + box.height / 2 : NaN;
 }
 
+function isHitAtCenter(element: Element): boolean {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(
+    document.elementFromPoint(x + width / 2, y + height / 2),
+  );
+}
+
 /** Resolves once the list's opening transition has ended. */
 async function openList(watch: Watch, name: string): Promise<void> {
   await watch.tapButton(name);
-  await getRows(watch).first().tap({ trial: true });
+  // A trial tap would scroll the list each time Playwright retries it.
+  const firstRow = getRows(watch).first();
+  await expect.poll(() => firstRow.evaluate(isHitAtCenter)).toBe(true);
+  await (await firstRow.elementHandle())!.waitForElementState('stable');
 }
 
 test('bookmarking a saved URL from history says "Already saved" and adds nothing', async ({
